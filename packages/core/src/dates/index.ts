@@ -1,0 +1,3 @@
+export * from "./calendar";
+export * from "./local-date";
+export * from "./time-zone";

@@ -1,0 +1,49 @@
+import { MS_PER_MINUTE, type LocalDate } from "./local-date";
+
+/** Every UTC offset in use is a multiple of 15 minutes. */
+const OFFSET_STEP_MS = 15 * MS_PER_MINUTE;
+
+// Constructing a formatter costs far more than using one.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** `en-US` gives Gregorian dates in ASCII digits, whatever the device's calendar and locale. */
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/** False for a name that the operating system lacks, such as one synced from a newer phone. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The date in `timeZone` at `epochMs`. Throws a RangeError for an unsupported `timeZone`. */
+export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
+  const [month, day, year] = getFormatter(timeZone).format(epochMs).split("/");
+  return `${year}-${month}-${day}`;
+}
+
+/**
+ * The first instant after `epochMs`, in epoch milliseconds, at which the date in `timeZone`
+ * changes. It is searched for, because a DST transition can shorten a day or skip its 00:00.
+ */
+export function getNextMidnight(epochMs: number, timeZone: string): number {
+  const date = getLocalDate(epochMs, timeZone);
+  let candidateMs = Math.ceil(epochMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;
+  while (getLocalDate(candidateMs, timeZone) === date) candidateMs += OFFSET_STEP_MS;
+  return candidateMs;
+}

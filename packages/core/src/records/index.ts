@@ -1,0 +1,4 @@
+export * from "./collections";
+export * from "./defaults";
+export * from "./tables";
+export type * from "./types";
