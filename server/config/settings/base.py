@@ -57,6 +57,51 @@ LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("ja", "Japanese")]
 LOCALE_PATHS = [BASE_DIR / "locale"]
 
+# 2.5 MB, the limit on any request body.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 2_621_440
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "UNAUTHENTICATED_USER": None,
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "api.error_handlers.handle_api_exception",
+    "NON_FIELD_ERRORS_KEY": "body",
+    "URL_FORMAT_OVERRIDE": None,
+    "COERCE_DECIMAL_TO_STRING": False,
+    # A rejection repeats the id that was sent, and UTF-8 cannot encode a lone surrogate.
+    "UNICODE_JSON": False,
+    "DEFAULT_THROTTLE_CLASSES": ["api.throttles.AccountThrottle"],
+    # An empty value lifts a limit. The per-IP rates allow for a school behind one address.
+    "DEFAULT_THROTTLE_RATES": {
+        "account": env.str("THROTTLE_ACCOUNT_RATE", default="600/minute") or None,
+        "registration": env.str("THROTTLE_REGISTRATION_RATE", default="1000/hour") or None,
+        "email_code": env.str("THROTTLE_EMAIL_CODE_RATE", default="1000/hour") or None,
+    },
+    # With the framework's default of None, a client could choose its IP in X-Forwarded-For.
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Fukuro API",
+    "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "CoinReason": "study.models.CoinReason",
+        "ErrorCode": "api.errors.ErrorCode",
+        "MaterialType": "study.models.MaterialType",
+        "Operation": "sync.serializers.changes.Operation",
+        "RejectionCode": "sync.rejections.RejectionCode",
+        "ReviewStatus": "study.models.ReviewStatus",
+    },
+}
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,

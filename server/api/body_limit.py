@@ -1,0 +1,34 @@
+from typing import Any
+
+from django.conf import settings
+from django.core.handlers.asgi import ASGIHandler
+from rest_framework.exceptions import APIException
+
+from api.error_handlers import create_error_response
+from api.errors import LengthRequiredError, PayloadTooLargeError
+
+
+class BodyLimitMiddleware:
+    """Refuses a chunked or oversized request body before it is read.
+
+    Under ASGI, Django buffers a body of any size first, and Django REST framework treats a body
+    without Content-Length as empty.
+    """
+
+    def __init__(self, handler: ASGIHandler) -> None:
+        self.handler = handler
+
+    async def __call__(self, scope: dict[str, Any], receive: Any, send: Any) -> None:
+        if error := _get_body_error(dict(scope["headers"])):
+            await self.handler.send_response(create_error_response(error), send)
+        else:
+            await self.handler(scope, receive, send)
+
+
+def _get_body_error(headers: dict[bytes, bytes]) -> APIException | None:
+    if b"transfer-encoding" in headers:
+        return LengthRequiredError()
+    max_byte_count = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+    if int(headers.get(b"content-length", 0)) > max_byte_count:
+        return PayloadTooLargeError(f"The request body exceeds {max_byte_count} bytes.")
+    return None
