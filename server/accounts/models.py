@@ -1,5 +1,6 @@
 import uuid
 from datetime import time
+from typing import ClassVar, Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
@@ -8,6 +9,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 SINGLETON_CLIENT_ID = "me"
+DEFAULT_REMINDER_TIME = time(19, 0)
 MAX_ITEM_ID_LENGTH = 64
 MAX_PUSH_TOKEN_LENGTH = 1024
 MIN_DAILY_GOAL_MINUTES = 5
@@ -32,6 +34,11 @@ class User(models.Model):
     is_active = True
     is_authenticated = True
 
+    def take_sync_version(self) -> int:
+        """Advance `sync_version` in memory, and return it. The row must be locked."""
+        self.sync_version += 1
+        return self.sync_version
+
 
 class SyncedRecord(models.Model):
     """A record that the devices and the server each hold a copy of."""
@@ -44,6 +51,8 @@ class SyncedRecord(models.Model):
     # Set from the device's clock. It resolves conflicts and plays no part in cursors.
     updated_at = models.DateTimeField()
     deleted_at = models.DateTimeField(null=True)
+
+    objects: ClassVar[models.Manager[Self]]
 
     class Meta:
         abstract = True
@@ -61,7 +70,7 @@ class Language(models.TextChoices):
 class Preferences(SyncedRecord):
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="preferences")
     time_zone = models.CharField(max_length=64)
-    reminder_time = models.TimeField(default=time(19, 0))
+    reminder_time = models.TimeField(default=DEFAULT_REMINDER_TIME)
     push_enabled = models.BooleanField(default=True)
     email_enabled = models.BooleanField(default=False)
     language = models.CharField(max_length=2, choices=Language)
