@@ -5,6 +5,7 @@ from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
 
 SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["*"]
+ROOT_URLCONF = "dev.urls"
 
 API_HOST = env.str("API_HOST", default="127.0.0.1")
 API_PORT = env.int("API_PORT", default=8000)

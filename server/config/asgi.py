@@ -1,0 +1,24 @@
+import os
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
+from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
+
+
+def create_application() -> ProtocolTypeRouter:
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+    os.environ.setdefault("DATABASE_POOL_ENABLED", "true")
+    django_application = get_asgi_application()
+
+    # These need the settings and models that `get_asgi_application` loads.
+    from api.body_limit import BodyLimitMiddleware
+    from sync.live import LiveConsumer
+
+    socket_routes = [path("live", LiveConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+    return ProtocolTypeRouter(
+        {"http": BodyLimitMiddleware(django_application), "websocket": URLRouter(socket_routes)}
+    )
+
+
+application = create_application()
