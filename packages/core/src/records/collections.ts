@@ -16,9 +16,3 @@ export function groupBy<Item, Key>(
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
-
-/** Compares by code unit, which is chronological order for local dates and timestamps. */
-export function compareStrings(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}

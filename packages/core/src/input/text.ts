@@ -1,0 +1,38 @@
+import type { ValidationCode } from "./validation-codes";
+
+export const MAX_NAME_LENGTH = 40;
+
+/** NUL and unpaired surrogates, which the server cannot store. */
+const UNSUPPORTED_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** The length of `text` as every limit counts it, here and on the server. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/**
+ * Converts a number, code or email address from a Japanese keyboard to ASCII. That keyboard's
+ * period and comma keys type 。 and 、, which NFKC leaves as they are.
+ */
+export function normalizeTypedText(text: string): string {
+  return text.normalize("NFKC").replaceAll("。", ".").replaceAll("、", ",").trim();
+}
+
+/** The form in which names and notes are compared: without case, width or smart punctuation. */
+export function foldText(text: string): string {
+  return text.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/[–—−]/g, "-");
+}
+
+export function validateText(
+  text: string,
+  maxLength: number,
+  tooLongCode: ValidationCode,
+): ValidationCode | null {
+  if (countCodePoints(text) > maxLength) return tooLongCode;
+  return UNSUPPORTED_CHARACTER.test(text) ? "unsupportedCharacter" : null;
+}
+
+/** Validates the trimmed name of a material or a custom test. */
+export function validateName(name: string): ValidationCode | null {
+  return name === "" ? "nameRequired" : validateText(name, MAX_NAME_LENGTH, "nameTooLong");
+}

@@ -1,0 +1,2 @@
+export * from "./material-form";
+export * from "./selectors";

@@ -1,0 +1,111 @@
+import {
+  compareMaterials,
+  compareSessionsByRecency,
+  isLive,
+  listRecords,
+  memoize,
+} from "../records";
+import type { Material, StudySession, Table, Tables } from "../records";
+
+interface MaterialUsage {
+  totalMinutes: number;
+  sessionCount: number;
+  lastSession: StudySession;
+}
+
+export interface MaterialSummary {
+  readonly material: Material;
+  readonly totalMinutes: number;
+  /** A material with a session can be archived but not deleted. */
+  readonly sessionCount: number;
+  readonly lastSession: StudySession | null;
+}
+
+export interface RecentMaterial {
+  readonly material: Material;
+  readonly lastSession: StudySession;
+}
+
+const RECENT_MATERIAL_LIMIT = 6;
+
+/** Includes deleted materials, to which a session from another device can still refer. */
+export function selectMaterialsById(tables: Tables): ReadonlyMap<string, Material> {
+  return indexMaterials(tables.material);
+}
+
+/** Active and archived materials with their totals, the most studied first. */
+export function selectMaterialSummaries(tables: Tables): readonly MaterialSummary[] {
+  return summarizeMaterials(tables.material, sumUsageByMaterialId(tables.studySession));
+}
+
+export function selectMaterialSummary(tables: Tables, id: string): MaterialSummary | undefined {
+  return selectMaterialSummaries(tables).find(({ material }) => material.id === id);
+}
+
+/** The materials that a picker offers: the last studied first, then the unused ones. */
+export function selectActiveMaterials(tables: Tables): readonly Material[] {
+  return listActiveMaterials(selectMaterialSummaries(tables));
+}
+
+/** The last studied active materials, each with its last session. */
+export function selectRecentMaterials(tables: Tables): readonly RecentMaterial[] {
+  return listRecentMaterials(selectMaterialSummaries(tables));
+}
+
+const indexMaterials = memoize(
+  (materials: Table<Material>): Map<string, Material> =>
+    new Map(listRecords(materials).map((material) => [material.id, material])),
+);
+
+const sumUsageByMaterialId = memoize(
+  (sessions: Table<StudySession>): Map<string, MaterialUsage> => {
+    const usageByMaterialId = new Map<string, MaterialUsage>();
+    for (const session of listRecords(sessions)) {
+      if (!isLive(session)) continue;
+      let usage = usageByMaterialId.get(session.materialId);
+      if (!usage) {
+        usage = { totalMinutes: 0, sessionCount: 0, lastSession: session };
+        usageByMaterialId.set(session.materialId, usage);
+      }
+      usage.totalMinutes += session.minutes;
+      usage.sessionCount += 1;
+      if (compareSessionsByRecency(session, usage.lastSession) < 0) usage.lastSession = session;
+    }
+    return usageByMaterialId;
+  },
+);
+
+const summarizeMaterials = memoize(
+  (materials: Table<Material>, usageById: Map<string, MaterialUsage>): MaterialSummary[] =>
+    listRecords(materials)
+      .filter((material) => isLive(material) || usageById.has(material.id))
+      .map((material) => ({
+        // One device can delete a material while another logs a session for it.
+        material: isLive(material) ? material : { ...material, archived: true },
+        ...(usageById.get(material.id) ?? { totalMinutes: 0, sessionCount: 0, lastSession: null }),
+      }))
+      .sort(
+        (left, right) =>
+          right.totalMinutes - left.totalMinutes || compareMaterials(left.material, right.material),
+      ),
+);
+
+const listActiveMaterials = memoize((summaries: readonly MaterialSummary[]): Material[] => {
+  const unusedSummaries = summaries.filter(({ lastSession }) => !lastSession);
+  return [...sortByLastSession(summaries), ...unusedSummaries]
+    .map(({ material }) => material)
+    .filter((material) => !material.archived);
+});
+
+const listRecentMaterials = memoize((summaries: readonly MaterialSummary[]): RecentMaterial[] =>
+  sortByLastSession(summaries)
+    .filter(({ material }) => !material.archived)
+    .slice(0, RECENT_MATERIAL_LIMIT),
+);
+
+/** Omits the materials that have no session. */
+function sortByLastSession(summaries: readonly MaterialSummary[]): RecentMaterial[] {
+  return summaries
+    .flatMap(({ material, lastSession }) => (lastSession ? [{ material, lastSession }] : []))
+    .sort((left, right) => compareSessionsByRecency(left.lastSession, right.lastSession));
+}

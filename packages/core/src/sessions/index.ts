@@ -1,0 +1,3 @@
+export * from "./log";
+export * from "./session-form";
+export * from "./totals";

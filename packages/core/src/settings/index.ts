@@ -1,0 +1,2 @@
+export * from "./daily-goal-form";
+export * from "./selectors";
