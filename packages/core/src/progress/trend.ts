@@ -1,0 +1,134 @@
+import {
+  addDays,
+  countDaysBetween,
+  getMonthRange,
+  getWeekRange,
+  getYearMonth,
+  isInRange,
+} from "../dates";
+import type { DateRange, LocalDate, Weekday } from "../dates";
+import { MATERIAL_TYPES, selectMaterialsById } from "../materials";
+import { listLiveRecords, memoize, sumBy } from "../records";
+import type { Material, MaterialType, StudySession, Table, Tables } from "../records";
+import { selectStudyTotals, sumMinutesInRange, type StudyTotals } from "../sessions";
+
+export const TREND_UNITS = ["day", "week", "month"] as const;
+
+export type TrendUnit = (typeof TREND_UNITS)[number];
+
+/** One day, week or month. */
+export interface TrendBucket extends DateRange {
+  readonly totalMinutes: number;
+  readonly minutesByType: Readonly<Record<MaterialType, number>>;
+}
+
+export interface StudyTrend {
+  /** Oldest first. The last one contains today. */
+  readonly buckets: readonly TrendBucket[];
+  /** The types with minutes in any bucket. */
+  readonly materialTypes: readonly MaterialType[];
+  /** Whole minutes for each bucket, without the buckets before the first session. */
+  readonly averageMinutes: number;
+  /**
+   * Minutes a day against the same number of buckets before: 0.18 is 18% more. Null if those have
+   * no session.
+   */
+  readonly changeRatio: number | null;
+}
+
+const BUCKET_COUNTS: Record<TrendUnit, number> = { day: 7, week: 8, month: 6 };
+
+export function selectStudyTrend(
+  tables: Tables,
+  unit: TrendUnit,
+  today: LocalDate,
+  firstWeekday: Weekday,
+): StudyTrend {
+  const materialsById = selectMaterialsById(tables);
+  const totals = selectStudyTotals(tables);
+  return buildTrend(tables.studySession, materialsById, totals, unit, today, firstWeekday);
+}
+
+const buildTrend = memoize(
+  (
+    table: Table<StudySession>,
+    materialsById: ReadonlyMap<string, Material>,
+    totals: StudyTotals,
+    unit: TrendUnit,
+    today: LocalDate,
+    firstWeekday: Weekday,
+  ): StudyTrend => {
+    const period = getPeriod(unit, today, firstWeekday);
+    const previousPeriod = getPeriod(unit, addDays(period.startDate, -1), firstWeekday);
+    const sessions = listLiveRecords(table).filter(({ studyDate }) => isInRange(studyDate, period));
+    const buckets = period.bucketRanges.map((range) => buildBucket(range, sessions, materialsById));
+    const previousRate = getMinutesPerDay(totals, previousPeriod);
+    return {
+      buckets,
+      materialTypes: MATERIAL_TYPES.filter((type) =>
+        buckets.some(({ minutesByType }) => minutesByType[type] > 0),
+      ),
+      averageMinutes: getAverageMinutes(totals, buckets),
+      changeRatio: previousRate === 0 ? null : getMinutesPerDay(totals, period) / previousRate - 1,
+    };
+  },
+);
+
+/** The consecutive buckets up to the one that contains `endDate`. */
+function getPeriod(
+  unit: TrendUnit,
+  endDate: LocalDate,
+  firstWeekday: Weekday,
+): DateRange & { bucketRanges: DateRange[] } {
+  let range = getBucketRange(unit, endDate, firstWeekday);
+  const bucketRanges = [range];
+  while (bucketRanges.length < BUCKET_COUNTS[unit]) {
+    range = getBucketRange(unit, addDays(range.startDate, -1), firstWeekday);
+    bucketRanges.unshift(range);
+  }
+  return { startDate: range.startDate, endDate, bucketRanges };
+}
+
+function getBucketRange(unit: TrendUnit, date: LocalDate, firstWeekday: Weekday): DateRange {
+  switch (unit) {
+    case "day":
+      return { startDate: date, endDate: date };
+    case "week":
+      return getWeekRange(date, firstWeekday);
+    case "month":
+      return getMonthRange(getYearMonth(date));
+  }
+}
+
+function buildBucket(
+  range: DateRange,
+  sessions: readonly StudySession[],
+  materialsById: ReadonlyMap<string, Material>,
+): TrendBucket {
+  const bucketSessions = sessions.filter(({ studyDate }) => isInRange(studyDate, range));
+  const minutesByType = { textbook: 0, app: 0, video: 0, school: 0, other: 0 };
+  for (const { materialId, minutes } of bucketSessions) {
+    minutesByType[materialsById.get(materialId)?.type ?? "other"] += minutes;
+  }
+  return { ...range, minutesByType, totalMinutes: sumBy(bucketSessions, ({ minutes }) => minutes) };
+}
+
+function getAverageMinutes(
+  { firstStudyDate }: StudyTotals,
+  buckets: readonly TrendBucket[],
+): number {
+  const counted = buckets.filter(({ endDate }) => firstStudyDate && endDate >= firstStudyDate);
+  if (counted.length === 0) return 0;
+  return Math.round(sumBy(counted, (bucket) => bucket.totalMinutes) / counted.length);
+}
+
+/**
+ * Periods are compared by this rate, and not by their totals, because the current one is unfinished
+ * and the previous one can start before the first session.
+ */
+function getMinutesPerDay(totals: StudyTotals, period: DateRange): number {
+  const { firstStudyDate } = totals;
+  if (firstStudyDate === null || firstStudyDate > period.endDate) return 0;
+  const startDate = firstStudyDate > period.startDate ? firstStudyDate : period.startDate;
+  return sumMinutesInRange(totals, period) / (countDaysBetween(startDate, period.endDate) + 1);
+}

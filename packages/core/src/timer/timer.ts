@@ -1,0 +1,41 @@
+import { MS_PER_MINUTE, type LocalDate } from "../dates";
+
+/** Holds timestamps and no ticks, so it stays correct while the app is suspended or closed. */
+export interface TimerState {
+  readonly materialId: string | null;
+  /** The date of the session that it becomes, even after midnight or a change of time zone. */
+  readonly startedOn: LocalDate;
+  /** The time measured up to the last pause. */
+  readonly accumulatedMs: number;
+  /** Epoch milliseconds of the last start or resume. Null while paused. */
+  readonly runningSince: number | null;
+}
+
+export function startTimer(materialId: string | null, now: number, today: LocalDate): TimerState {
+  return { materialId, startedOn: today, accumulatedMs: 0, runningSince: now };
+}
+
+export function pauseTimer(timer: TimerState, now: number): TimerState {
+  return { ...timer, accumulatedMs: getElapsedMs(timer, now), runningSince: null };
+}
+
+export function resumeTimer(timer: TimerState, now: number): TimerState {
+  return isTimerRunning(timer) ? timer : { ...timer, runningSince: now };
+}
+
+export function isTimerRunning(timer: TimerState): boolean {
+  return timer.runningSince !== null;
+}
+
+/** Never less than at the last pause, even if the clock has moved back. */
+export function getElapsedMs({ accumulatedMs, runningSince }: TimerState, now: number): number {
+  return accumulatedMs + (runningSince === null ? 0 : Math.max(0, now - runningSince));
+}
+
+/**
+ * The minutes to fill the session form with: rounded, and at least 1. They are not capped, so the
+ * form asks for a correction after a timer that was left running.
+ */
+export function getTimerMinutes(timer: TimerState, now: number): number {
+  return Math.max(1, Math.round(getElapsedMs(timer, now) / MS_PER_MINUTE));
+}
