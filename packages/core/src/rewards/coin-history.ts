@@ -1,0 +1,52 @@
+import type { LocalDate } from "../dates";
+import { compareStrings, groupBy, listRecords, memoize, sumBy } from "../records";
+import type { CoinEntry, CoinReason, Table, Tables } from "../records";
+import { isAvatarId, type AvatarId } from "./avatars";
+
+/** One purchase, or all of a day's session rewards, or all of its review rewards. */
+export interface CoinHistoryItem {
+  /** Unique within its day. */
+  readonly key: string;
+  readonly reason: CoinReason;
+  readonly entryCount: number;
+  /** Negative for a purchase. */
+  readonly amount: number;
+  /** The avatar of a purchase. */
+  readonly avatarId: AvatarId | null;
+}
+
+export interface CoinHistoryDay {
+  readonly date: LocalDate;
+  /** Earnings minus purchases. */
+  readonly netAmount: number;
+  /** Purchases, then reviews, then sessions. */
+  readonly items: readonly CoinHistoryItem[];
+}
+
+/** Newest day first. */
+export function selectCoinHistory(tables: Tables): readonly CoinHistoryDay[] {
+  return buildHistory(tables.coinEntry);
+}
+
+const buildHistory = memoize((table: Table<CoinEntry>): CoinHistoryDay[] => {
+  const entriesByDate = groupBy(listRecords(table), (entry) => entry.earnedOn);
+  const days = Array.from(entriesByDate, ([date, entries]) => buildDay(date, entries));
+  return days.sort((left, right) => compareStrings(right.date, left.date));
+});
+
+function buildDay(date: LocalDate, dayEntries: readonly CoinEntry[]): CoinHistoryDay {
+  const entriesByKey = groupBy(dayEntries, ({ id, reason }) =>
+    reason === "purchase" ? id : reason,
+  );
+  const items = Array.from(entriesByKey, ([key, entries]): CoinHistoryItem => {
+    const { reason, refId } = entries[0];
+    return {
+      key,
+      reason,
+      entryCount: entries.length,
+      amount: sumBy(entries, (entry) => entry.amount),
+      avatarId: reason === "purchase" && isAvatarId(refId) ? refId : null,
+    };
+  }).sort((left, right) => compareStrings(left.key, right.key));
+  return { date, items, netAmount: sumBy(items, (item) => item.amount) };
+}

@@ -1,0 +1,3 @@
+export * from "./factories";
+export * from "./form-errors";
+export * from "./run-action";
