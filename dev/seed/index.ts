@@ -1,0 +1,2 @@
+export type { SeedOptions } from "./seed-context";
+export { createSeedData } from "./seed-data";
