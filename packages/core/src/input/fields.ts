@@ -1,9 +1,12 @@
 import { z } from "zod";
 
-import { isLocalDate, type LocalDate } from "../dates";
+import { isInRange, isLocalDate, type DateRange, type LocalDate } from "../dates";
 import { parseTypedNumber } from "./numbers";
 import { validateText } from "./text";
 import type { ValidationCode } from "./validation-codes";
+
+/** The dates that the server accepts. */
+const SUPPORTED_DATES: DateRange = { startDate: "1900-01-01", endDate: "2999-12-31" };
 
 export interface NumberRange {
   readonly min: number;
@@ -67,7 +70,7 @@ export function createDateField(
   { today, originalDate }: DateFieldOptions,
 ): z.ZodType<LocalDate, string> {
   return createField(String, (date) => {
-    if (!isLocalDate(date)) return "dateInvalid";
+    if (!isLocalDate(date) || !isInRange(date, SUPPORTED_DATES)) return "dateInvalid";
     if (date === originalDate) return null;
     if (allowedSide === "past" && date > today) return "dateInFuture";
     if (allowedSide === "future" && date < today) return "dateInPast";

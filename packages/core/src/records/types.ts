@@ -40,12 +40,12 @@ export type CoinEntry = EntityRecord<"coinEntry">;
 export type OwnedItem = EntityRecord<"ownedItem">;
 
 export type ExamTarget = Schemas["ExamTarget"];
-export type Language = Preferences["language"];
-export type MaterialType = Material["type"];
-export type ReviewStatus = ReviewTask["status"];
-export type TestType = ScoreRecord["testType"];
-export type ScoreScale = NonNullable<ScoreRecord["scoreScale"]>;
-export type CoinReason = CoinEntry["reason"];
+export type Language = Schemas["Language"];
+export type MaterialType = Schemas["MaterialType"];
+export type ReviewStatus = Schemas["ReviewStatus"];
+export type TestType = Schemas["TestType"];
+export type ScoreScale = Schemas["ScoreScale"];
+export type CoinReason = Schemas["CoinReason"];
 
 /** The unit of storage and of caching: it is replaced whole when one of its records changes. */
 export type Partition<Row> = readonly Row[];

@@ -68,17 +68,23 @@ const filterByMaterial = memoize(
 const filterByQuery = memoize((days: readonly LogDay[], foldedQuery: string): LogDay[] => {
   const words = foldedQuery.split(/\s+/);
   return filterEntries(days, ({ session, material }) => {
-    const searchText = getSearchText(material, session);
-    return words.every((word) => searchText.includes(word));
+    const note = getFoldedText(session, session.note);
+    const name = getFoldedText(material, material.name);
+    return words.every((word) => note.includes(word) || name.includes(word));
   });
 }, FILTER_CACHE_SIZE);
 
-/** Folding costs more than matching, so each session's text is kept for as long as its record. */
-const getSearchText = memoize(
-  (material: Material, session: StudySession): string =>
-    foldText(`${material.name}\n${session.note}`),
-  Number.MAX_SAFE_INTEGER,
-);
+// Folding costs more than matching, so a folded text is kept for as long as its record.
+const foldedTextsByRecord = new WeakMap<StudySession | Material, string>();
+
+function getFoldedText(record: StudySession | Material, text: string): string {
+  let foldedText = foldedTextsByRecord.get(record);
+  if (foldedText === undefined) {
+    foldedText = foldText(text);
+    foldedTextsByRecord.set(record, foldedText);
+  }
+  return foldedText;
+}
 
 function filterEntries(days: readonly LogDay[], isMatch: (entry: LogEntry) => boolean): LogDay[] {
   return days.flatMap((day) => {
