@@ -84,6 +84,8 @@ def _send_message(connection: EmailBackend, email: Email) -> None:
         raise _create_reply_error(error.smtp_code) from None
     except OSError as error:
         raise MailError(f"SMTP connection lost while sending: error={error!r}") from error
+    except ValueError:
+        raise MailError("Address or header cannot be encoded for SMTP") from None
 
 
 def _create_reply_error(reply_code: int) -> MailError:

@@ -1,4 +1,4 @@
-{% extends "layout.html" %}
+{% extends "pages/layout.html" %}
 {% load i18n %}
 
 {% block head %}

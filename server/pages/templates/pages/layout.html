@@ -12,7 +12,7 @@ pages leave it empty, which makes their URLs relative.
   <meta name="format-detection" content="telephone=no, date=no">
   <meta name="robots" content="noindex">
   <title>{% block title %}{{ subject }}{% endblock %}</title>
-  <link rel="icon" href="{{ public_url }}/images/logo.png">
+  <link rel="icon" href="{{ public_url }}{% url 'image' 'logo' %}">
   <style>
     body { margin: 0; -webkit-text-size-adjust: 100%; }
     body, .page { background-color: #f6f6f7; }
@@ -32,6 +32,7 @@ pages leave it empty, which makes their URLs relative.
     .description { margin-top: 8px; }
     .description, .secondary { color: #525252; }
     .secondary { font-size: 14px; line-height: 20px; }
+    .divided td { border-top: 1px solid #e5e5e8; }
     .user-text { word-break: break-word; }
     .field { margin: 20px 0 12px; padding: 14px 16px; border-radius: 12px; background-color: #f0f0f2; font-weight: 600; }
     .button {
@@ -53,6 +54,7 @@ pages leave it empty, which makes their URLs relative.
       .page, .wordmark { color: #fafafa; }
       .card { border-color: #262626; background-color: #141414; }
       .description, .secondary { color: #a3a3a3; }
+      .divided td { border-color: #262626; }
       .field { background-color: #1c1c1c; }
       .button { background-color: #fafafa; color: #0a0a0a !important; }
       .label, .footer, .footer a { color: #8a8a8a; }
@@ -66,7 +68,7 @@ pages leave it empty, which makes their URLs relative.
     <div class="container">
       <table role="presentation">
         <tr>
-          <td width="52"><img src="{{ public_url }}/images/logo.png" width="40" height="40" alt=""></td>
+          <td width="52"><img src="{{ public_url }}{% url 'image' 'logo' %}" width="40" height="40" alt=""></td>
           <td class="wordmark">Fukuro</td>
         </tr>
       </table>
