@@ -228,6 +228,46 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+  /exports:
+    post:
+      operationId: createExport
+      description: Create a signed link that downloads a dataset as CSV for the next
+        10 minutes.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -426,6 +466,11 @@ components:
       required:
       - token
       - userId
+    Dataset:
+      enum:
+      - sessions
+      - scores
+      type: string
     ErrorCode:
       enum:
       - invalid_request
@@ -479,6 +524,23 @@ components:
       - scoreScale
       - targetScore
       - testType
+    ExportLink:
+      type: object
+      description: Names its fields in camelCase in JSON, and in snake_case in Python.
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    ExportRequest:
+      type: object
+      description: Names its fields in camelCase in JSON, and in snake_case in Python.
+      properties:
+        dataset:
+          $ref: '#/components/schemas/Dataset'
+      required:
+      - dataset
     Health:
       type: object
       description: Names its fields in camelCase in JSON, and in snake_case in Python.

@@ -6,6 +6,9 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("sync.urls")),
+    path("", include("reminders.urls")),
+    path("", include("exports.urls")),
+    path("", include("pages.urls")),
 ]
 
 handler400 = "api.error_handlers.handle_bad_request"

@@ -16,8 +16,10 @@ def main() -> None:
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     # Importing the application sets Django up, so it follows the choice of settings.
     from config.asgi import application
+    from dev.reminder_job import start_reminder_loop
 
     prepare_database()
+    start_reminder_loop()
     print(f"Fukuro API: {settings.PUBLIC_URL} (emails and pushes: /dev/outbox)", flush=True)
     uvicorn.run(application, host=settings.API_HOST, port=settings.API_PORT, log_level="warning")
 

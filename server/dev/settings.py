@@ -21,3 +21,10 @@ CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 
 MAILER = "dev.fake_mailer.FakeMailer"
+PUSH_SERVICE = "dev.fake_push_service.FakePushService"
+
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
+# Eager tasks run one after another, so more senders would add nothing.
+PUSH_SENDER_COUNT = 1
+EMAIL_SENDER_COUNT = 1

@@ -17,14 +17,19 @@ INSTALLED_APPS = [
     "rest_framework",
     "rest_framework.authtoken",
     "drf_spectacular",
+    "pages",
     "accounts",
     "study",
     "sync",
+    "reminders",
+    "exports",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -33,7 +38,6 @@ APPEND_SLASH = False
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
-        "DIRS": [BASE_DIR / "templates"],
         "APP_DIRS": True,
     }
 ]
@@ -101,6 +105,13 @@ SPECTACULAR_SETTINGS = {
         "ReviewStatus": "study.models.ReviewStatus",
     },
 }
+
+PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", default="")
+IOS_BUNDLE_ID = env.str("IOS_BUNDLE_ID", default="app.fukuro.mobile")
+
+# Sender tasks for each reminder run. Match them to the total concurrency of each queue's workers.
+PUSH_SENDER_COUNT = env.int("PUSH_SENDER_COUNT", default=4)
+EMAIL_SENDER_COUNT = env.int("EMAIL_SENDER_COUNT", default=8)
 
 LOGGING = {
     "version": 1,
