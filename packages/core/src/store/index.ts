@@ -1,0 +1,8 @@
+export type { KeyValueStorage } from "./journaled-storage";
+export * from "./notices";
+export * from "./queue";
+export * from "./rejected-records";
+export * from "./selectors";
+export * from "./state";
+export * from "./store";
+export { StoredDataError, type StoredDataErrorCode } from "./stored-value";
