@@ -1,0 +1,6 @@
+import { RequestError } from "../api";
+import type { Connectivity } from "../sync";
+
+export function assertOnline(connectivity: Connectivity): void {
+  if (!connectivity.isOnline()) throw new RequestError("offline");
+}

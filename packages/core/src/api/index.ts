@@ -1,0 +1,3 @@
+export * from "./api-client";
+export * from "./request-error";
+export type * from "./types";
