@@ -1,4 +1,5 @@
-import { compareStrings, findRecord, memoize, type Tables } from "../records";
+import { compareStrings, findRecord, memoize } from "../records";
+import type { OwnedItem, Table, Tables } from "../records";
 import { selectProfile } from "../settings";
 import { TITLES, type Title, type TitleId } from "./title-catalog";
 import { selectTitleMetric } from "./title-metrics";
@@ -32,7 +33,7 @@ export function selectEquippedTitleId(tables: Tables): TitleId | null {
   return title && isTitleOwned(tables, title.id) ? title.id : null;
 }
 
-/** The titles whose rule holds but that are not owned yet. An owned title's metric is not computed. */
+/** The unowned titles whose rule holds. The metrics of owned titles are not computed. */
 export function listUnlockableTitleIds(tables: Tables): TitleId[] {
   return TITLES.filter(
     ({ id, metric, threshold }) =>
@@ -40,22 +41,25 @@ export function listUnlockableTitleIds(tables: Tables): TitleId[] {
   ).map(({ id }) => id);
 }
 
-/** The metrics read nearly every table, and each has its own cache. */
-export const selectTitleProgress = memoize((tables: Tables): TitleProgress => {
-  const equippedId = selectEquippedTitleId(tables);
-  const earned: EarnedTitle[] = [];
-  const locked: LockedTitle[] = [];
-  for (const title of TITLES) {
-    const acquiredAt = findRecord(tables, "ownedItem", title.id)?.acquiredAt;
-    if (acquiredAt) {
-      earned.push({ ...title, acquiredAt, isEquipped: title.id === equippedId });
-    } else {
-      const value = selectTitleMetric(tables, title.metric);
-      locked.push({ ...title, value, ratio: Math.min(1, value / title.threshold) });
-    }
-  }
-  return {
-    earned: earned.sort((left, right) => compareStrings(right.acquiredAt, left.acquiredAt)),
-    locked: locked.sort((left, right) => right.ratio - left.ratio),
-  };
-});
+export function selectTitleProgress(tables: Tables): TitleProgress {
+  const values = TITLES.map(({ metric }) => selectTitleMetric(tables, metric));
+  return buildTitleProgress(tables.ownedItem, selectEquippedTitleId(tables), ...values);
+}
+
+/** `values` holds each title's metric, as separate arguments so that they are compared by value. */
+const buildTitleProgress = memoize(
+  (ownedItem: Table<OwnedItem>, equippedId: TitleId | null, ...values: number[]): TitleProgress => {
+    const earned: EarnedTitle[] = [];
+    const locked: LockedTitle[] = [];
+    TITLES.forEach((title, index) => {
+      const acquiredAt = findRecord({ ownedItem }, "ownedItem", title.id)?.acquiredAt;
+      const value = values[index] ?? 0;
+      if (acquiredAt) earned.push({ ...title, acquiredAt, isEquipped: title.id === equippedId });
+      else locked.push({ ...title, value, ratio: Math.min(1, value / title.threshold) });
+    });
+    return {
+      earned: earned.sort((left, right) => compareStrings(right.acquiredAt, left.acquiredAt)),
+      locked: locked.sort((left, right) => right.ratio - left.ratio),
+    };
+  },
+);
