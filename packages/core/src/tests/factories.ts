@@ -10,6 +10,7 @@ import type {
   CoinEntry,
   EntityName,
   EntityRecord,
+  ExamTarget,
   Material,
   OwnedItem,
   Preferences,
@@ -105,6 +106,17 @@ export function buildScore(fields: Partial<ScoreRecord> = {}): ScoreRecord {
   };
 }
 
+export function buildExamTarget(fields: Partial<ExamTarget> = {}): ExamTarget {
+  return {
+    testType: "TOEIC L&R",
+    scoreScale: null,
+    customName: null,
+    examDate: "2027-03-14",
+    targetScore: 800,
+    ...fields,
+  };
+}
+
 export function buildCoinEntry(fields: Partial<CoinEntry> = {}): CoinEntry {
   const { reason = "session", refId = generateTestId() } = fields;
   return {
@@ -150,6 +162,21 @@ export function buildStudyLog(minutesByDate: Record<LocalDate, number>): Tables 
     material: [buildMaterial()],
     studySession: Object.entries(minutesByDate).map(([studyDate, minutes]) =>
       buildSession({ studyDate, minutes }),
+    ),
+  });
+}
+
+/** An account with the default material and one session, whose tasks are stages 1, 2 and so on. */
+export function buildReviewLog(
+  tasks: readonly Partial<ReviewTask>[],
+  sessionFields: Partial<StudySession> = {},
+): Tables {
+  const session = buildSession(sessionFields);
+  return buildTables({
+    material: [buildMaterial()],
+    studySession: [session],
+    reviewTask: tasks.map((fields, index) =>
+      buildReviewTask({ sessionId: session.id, stage: index + 1, ...fields }),
     ),
   });
 }
