@@ -33,8 +33,7 @@ pages leave it empty, which makes their URLs relative.
     .description, .secondary { color: #525252; }
     .secondary { font-size: 14px; line-height: 20px; }
     .divided td { border-top: 1px solid #e5e5e8; }
-    .user-text { word-break: break-word; }
-    .field { margin: 20px 0 12px; padding: 14px 16px; border-radius: 12px; background-color: #f0f0f2; font-weight: 600; }
+    .field { margin: 20px 0 12px; border-radius: 12px; background-color: #f0f0f2; }
     .button {
       display: block; box-sizing: border-box; width: 100%; margin-top: 20px; padding: 15px 16px; border: 0; border-radius: 14px;
       background-color: #0a0a0a; color: #fafafa !important; font-family: inherit; font-size: 16px; line-height: 22px;
@@ -47,6 +46,7 @@ pages leave it empty, which makes their URLs relative.
   </style>
   {# A mail client may drop a whole style element for one rule that it lacks, so these stand apart. #}
   <style>
+    h1 { text-wrap: balance; }
     h1:lang(ja) { font-size: 24px; letter-spacing: 0; }
     h1, .description, .secondary, .footer { word-break: auto-phrase; }
     @media (prefers-color-scheme: dark) {

@@ -5,8 +5,7 @@
   <style>
     .materials { margin-top: 12px; }
     .materials td { padding: 12px 0; }
-    .material-name { font-weight: 600; line-height: 22px; }
-    .materials .task-count { padding-left: 12px; text-align: right; white-space: nowrap; }
+    .material-name { font-weight: 600; line-height: 22px; word-break: break-word; }
   </style>
 {% endblock %}
 
@@ -20,8 +19,10 @@
     {% for material in materials %}
       <tr{% if not forloop.first %} class="divided"{% endif %}>
         <td width="52"><img src="{{ public_url }}{% url 'image' material.type %}" width="40" height="40" alt=""></td>
-        <td class="material-name user-text">{{ material.name }}</td>
-        <td class="task-count secondary">{% blocktranslate count count=material.task_count %}{{ count }} review{% plural %}{{ count }} reviews{% endblocktranslate %}</td>
+        <td>
+          <p class="material-name">{{ material.name }}</p>
+          <p class="secondary">{% blocktranslate count count=material.task_count %}{{ count }} review{% plural %}{{ count }} reviews{% endblocktranslate %}</p>
+        </td>
       </tr>
     {% endfor %}
     {% if unlisted_material_count %}
