@@ -1,0 +1,67 @@
+import json
+import re
+import time
+
+from websockets.sync.client import connect
+
+from accounts.tests.factories import UserFactory
+from study.tests.factories import StudySessionFactory
+
+SOCKET_IDLE_SECONDS = 20
+MATERIAL_CHANGE = {
+    "entity": "material",
+    "id": "3f2b8c1e-5d4a-4c6f-9a7b-0e1d2c3b4a59",
+    "op": "upsert",
+    "data": {
+        "name": "Drills",
+        "type": "textbook",
+        "archived": False,
+        "createdAt": "2027-01-09T10:00:00.000Z",
+    },
+    "updatedAt": "2027-01-09T10:00:00.000Z",
+}
+
+
+def post_as_user(api, user, path, body):
+    headers = {"Authorization": f"Bearer {user.auth_token.key}"}
+    return api.post(path, json=body, headers=headers).raise_for_status()
+
+
+def test_code_from_the_email_links_the_address(api, smtp_server):
+    user = UserFactory()
+    post_as_user(api, user, "/auth/email/request", {"email": "code@example.com"})
+    [message] = [message for message in smtp_server.messages if message["To"] == "code@example.com"]
+    [code] = re.findall(r"\d{6}", message.get_body(["plain"]).get_content())
+
+    post_as_user(api, user, "/auth/email/verify", {"email": "code@example.com", "code": code})
+
+    user.refresh_from_db()
+    assert user.email == "code@example.com"
+
+
+def test_idle_socket_receives_a_change_from_another_process(api, second_api):
+    user = UserFactory()
+    socket_url = f"ws://127.0.0.1:{second_api.base_url.port}/live"
+    with connect(socket_url, subprotocols=["bearer", user.auth_token.key], proxy=None) as socket:
+        time.sleep(SOCKET_IDLE_SECONDS)
+
+        response = post_as_user(api, user, "/sync", {"since": None, "changes": [MATERIAL_CHANGE]})
+
+        assert json.loads(socket.recv(timeout=10)) == {"cursor": response.json()["cursor"]}
+
+
+def test_export_is_streamed(api):
+    user = StudySessionFactory(note="単語").user
+    url = post_as_user(api, user, "/exports", {"dataset": "sessions"}).json()["url"]
+
+    response = api.get(url.replace("https://", "http://"))
+
+    assert response.headers["Transfer-Encoding"] == "chunked"
+    assert response.text.splitlines()[1:] == ['"2027-01-08","Grammar in Use","Textbook",30,"単語"']
+
+
+def test_only_the_health_check_is_served_without_tls(api):
+    headers = {"X-Forwarded-Proto": "http", "Host": "localhost:8000"}
+
+    assert api.get("/health", headers=headers).status_code == 200
+    assert api.get("/open", headers=headers).status_code == 301
