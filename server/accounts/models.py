@@ -56,7 +56,7 @@ class SyncedRecord(models.Model):
 
     class Meta:
         abstract = True
-        constraints: list[models.BaseConstraint] = [
+        constraints: ClassVar[list[models.BaseConstraint]] = [
             models.UniqueConstraint(fields=["user", "client_id"], name="%(class)s_client_id"),
         ]
         indexes = [models.Index(fields=["user", "version"], name="%(class)s_version")]

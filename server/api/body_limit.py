@@ -1,5 +1,4 @@
-from typing import Any
-
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, HTTPScope
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from rest_framework.exceptions import APIException
@@ -18,7 +17,9 @@ class BodyLimitMiddleware:
     def __init__(self, handler: ASGIHandler) -> None:
         self.handler = handler
 
-    async def __call__(self, scope: dict[str, Any], receive: Any, send: Any) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         if error := _get_body_error(dict(scope["headers"])):
             await self.handler.send_response(create_error_response(error), send)
         else:

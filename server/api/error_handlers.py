@@ -74,7 +74,7 @@ def _build_error_body(error: exceptions.APIException) -> JsonObject:
         code = ERROR_CODE_BY_STATUS[error.status_code]
     if not isinstance(error.detail, dict):
         return {"code": code, "detail": " ".join(_flatten_messages(error.detail))}
-    fields = {name: list(_flatten_messages(detail)) for name, detail in error.detail.items()}
+    fields = {str(name): list(_flatten_messages(detail)) for name, detail in error.detail.items()}
     return {"code": code, "detail": f"Invalid fields: {', '.join(fields)}.", "fields": fields}
 
 

@@ -1,9 +1,10 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
-from django.urls import path, re_path
+from django.urls import re_path
 
 
 def create_application() -> ProtocolTypeRouter:
@@ -15,7 +16,9 @@ def create_application() -> ProtocolTypeRouter:
     from api.body_limit import BodyLimitMiddleware
     from sync.live import LiveConsumer
 
-    socket_routes = [path("live", LiveConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+    # Typed as Any because the stubs of `re_path` accept only HTTP views.
+    consumers: dict[str, Any] = {"^live$": LiveConsumer.as_asgi(), "": WebsocketDenier.as_asgi()}
+    socket_routes: list[Any] = [re_path(route, consumer) for route, consumer in consumers.items()]
     return ProtocolTypeRouter(
         {"http": BodyLimitMiddleware(django_application), "websocket": URLRouter(socket_routes)}
     )

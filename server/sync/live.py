@@ -22,7 +22,7 @@ ACCOUNT_DELETED_CLOSE_CODE = 4401
 
 class LiveConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
-        user = await _authenticate_socket(self.scope["subprotocols"])
+        user = await _authenticate_socket(list(self.scope["subprotocols"]))
         group_name = _get_group_name(user.pk)
         # The base class leaves `groups` on disconnect.
         self.groups = [group_name]

@@ -30,10 +30,10 @@ class ChangeField(serializers.DictField):
 class ChangeBatchField(serializers.ListField):
     child = ChangeField()
 
-    def run_child_validation(self, data: Any) -> Any:
-        if len(data) > MAX_CHANGE_COUNT:
+    def to_internal_value(self, data: Any) -> list[JsonObject]:
+        if isinstance(data, list) and len(data) > MAX_CHANGE_COUNT:
             raise PayloadTooLargeError(f"A request holds at most {MAX_CHANGE_COUNT} changes.")
-        return super().run_child_validation(data)
+        return super().to_internal_value(data)
 
 
 class RejectionSerializer(CamelCaseSerializer):
