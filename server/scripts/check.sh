@@ -5,5 +5,5 @@ cd "$(dirname "$0")/.."
 ruff check .
 ruff format --check .
 mypy
-lint-imports
+lint-imports --no-logo
 python manage.py makemigrations --check --dry-run --settings dev.settings
