@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { localDateArbitrary, PROPERTY_OPTIONS } from "../tests/properties";
 import {
   addMonths,
   getMonthGrid,
@@ -10,6 +9,7 @@ import {
   getYearMonth,
 } from "./calendar";
 import { listDates } from "./local-date";
+import { localDateArbitrary, PROPERTY_OPTIONS } from "../tests/properties";
 
 const monthArbitrary = localDateArbitrary.map(getYearMonth);
 const weekdayArbitrary = fc.nat(6);

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
-import { localDateArbitrary, PROPERTY_OPTIONS } from "../tests/properties";
 import { addDays, countDaysBetween, getTrailingRange, isLocalDate, listDates } from "./local-date";
+import { localDateArbitrary, PROPERTY_OPTIONS } from "../tests/properties";
 
 const dayCountArbitrary = fc.integer({ min: -5000, max: 5000 });
 

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import { PROPERTY_OPTIONS } from "../tests/properties";
 import { addDays } from "./local-date";
 import { getLocalDate, getNextMidnight, isSupportedTimeZone } from "./time-zone";
+import { PROPERTY_OPTIONS } from "../tests/properties";
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -2,8 +2,8 @@ import fc from "fast-check";
 
 import { addDays } from "../dates";
 import { buildSession, buildTables, TODAY } from "../tests";
-import { PROPERTY_OPTIONS } from "../tests/properties";
 import { selectBestStreak, selectCurrentStreak, selectStudyGapCount } from "./streaks";
+import { PROPERTY_OPTIONS } from "../tests/properties";
 
 function buildLog(dates: string[]) {
   return buildTables({ studySession: dates.map((studyDate) => buildSession({ studyDate })) });
