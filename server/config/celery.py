@@ -16,6 +16,10 @@ app = Celery(
             # Keeps runs from accumulating while the workers are down. One run catches up.
             "options": {"expires": 60},
         },
+        "purge-expired-codes": {
+            "task": "accounts.tasks.purge_expired_codes",
+            "schedule": crontab(minute=15),
+        },
         "purge-deliveries": {
             "task": "reminders.tasks.purge_deliveries",
             "schedule": crontab(hour=18, minute=30),

@@ -1,9 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
-from accounts.codes import delete_expired_rows
 from accounts.models import AddressQuota, EmailCode, User
+from accounts.tasks import purge_expired_codes
 from accounts.tests.clients import (
     EMAIL,
     create_api_client,
@@ -88,7 +88,8 @@ def test_quota_outlives_the_accounts_that_used_it():
 )
 def test_cleanup_deletes_only_expired_codes_and_quotas(clock, age, expected_row_counts):
     request_code_as_new_account()
+    clock.shift(age)
 
-    delete_expired_rows(now=datetime.now(UTC) + age)
+    purge_expired_codes()
 
     assert (EmailCode.objects.count(), AddressQuota.objects.count()) == expected_row_counts
