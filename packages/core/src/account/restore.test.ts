@@ -45,13 +45,14 @@ describe("restoring another address", () => {
     expect(listServerChanges(device, "studySession")).toHaveLength(3);
   });
 
-  test("leaves only the restored token in the keychain after the next sync", async () => {
+  test("holds after a reinstall", async () => {
     const { device, input } = await arrangeRestore();
-
     await device.account.restore(input);
-    await device.sync.syncNow();
+    const reinstalled = createTestDevice({ api: device.api, tokenStore: device.tokenStore });
 
-    expect(await device.tokenStore.get()).toBe('[{"userId":"user-2","token":"token-2"}]');
+    await reinstalled.sync.syncNow();
+
+    expect(listSessions(reinstalled)).toHaveLength(3);
   });
 
   test("keeps the device's appearance", async () => {
@@ -133,6 +134,18 @@ describe("an interrupted restore", () => {
     expect(relaunched.store.getState().account.userId).toBe("user-1");
     expect(listSessions(relaunched)).toHaveLength(1);
     expect(serverAccount.changes).toHaveLength(4);
+  });
+
+  test("that stored the records but kept both tokens moves to the restored account", async () => {
+    const { device, input } = await arrangeRestore();
+    device.store.subscribe(() => device.tokenStore.setLocked(true));
+    await expect(device.account.restore(input)).rejects.toMatchObject({ code: "device_error" });
+    device.tokenStore.setLocked(false);
+    const relaunched = createTestDevice(device);
+
+    await relaunched.sync.syncNow();
+
+    expect(await device.tokenStore.get()).toBe('[{"userId":"user-2","token":"token-2"}]');
   });
 
   test("that wrote only its journal finishes at the next launch", async () => {

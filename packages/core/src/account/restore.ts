@@ -34,6 +34,7 @@ export function createRestore(dependencies: SyncDependencies): (input: EmailCode
     const account = { ...state.account, userId: credentials.userId, email, lastEmail: email };
     const notices = state.notices.filter((notice) => notice.type !== "restoreOffered");
     store.commit({ ...state, account, notices });
+    await credentialStore.save([credentials]);
   }
 
   return async function restoreAccount(input) {

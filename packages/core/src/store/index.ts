@@ -1,6 +1,7 @@
 export type { KeyValueStorage } from "./journaled-storage";
 export * from "./notices";
 export * from "./queue";
+export * from "./record-keys";
 export * from "./rejected-records";
 export * from "./selectors";
 export * from "./state";

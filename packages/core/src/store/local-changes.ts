@@ -1,7 +1,8 @@
 import { unlockTitles, type ActionContext } from "../actions";
 import { applyChanges, type RecordChange } from "../records";
-import { enqueueRecords, getRecordKey } from "./queue";
-import { includesRecord, listDescendants, removeRejectedRecords } from "./rejected-records";
+import { enqueueRecords } from "./queue";
+import { getRecordKey, includesRecord } from "./record-keys";
+import { listDescendants, removeRejectedRecords } from "./rejected-records";
 import type { StoreState } from "./state";
 
 /** Stores and queues changes that were made on this device. */

@@ -1,5 +1,5 @@
 import { getPartitionKey, groupBy } from "../records";
-import type { EntityName, RecordChange, RecordKey, Table } from "../records";
+import type { EntityName, RecordKey, Table } from "../records";
 
 /**
  * The ids of the records whose current version the server lacks. They are partitioned like the
@@ -17,14 +17,6 @@ export const EMPTY_QUEUE: Queue = {
   coinEntry: {},
   ownedItem: {},
 };
-
-export function getRecordKey({ entity, record }: RecordChange): RecordKey {
-  return { entity, id: record.id };
-}
-
-export function isSameRecord(left: RecordKey, right: RecordKey): boolean {
-  return left.entity === right.entity && left.id === right.id;
-}
 
 export function isQueued(queue: Queue, { entity, id }: RecordKey): boolean {
   return queue[entity][getPartitionKey(entity, id)]?.includes(id) ?? false;

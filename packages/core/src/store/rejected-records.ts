@@ -1,5 +1,5 @@
 import { listRecords, type EntityName, type RecordKey, type Tables } from "../records";
-import { isSameRecord } from "./queue";
+import { includesRecord } from "./record-keys";
 
 /** Removes `keys` from `rejectedRecords`, which keeps its identity if it holds none of them. */
 export function removeRejectedRecords(
@@ -8,10 +8,6 @@ export function removeRejectedRecords(
 ): readonly RecordKey[] {
   const remaining = rejectedRecords.filter((rejected) => !includesRecord(keys, rejected));
   return remaining.length === rejectedRecords.length ? rejectedRecords : remaining;
-}
-
-export function includesRecord(keys: readonly RecordKey[], key: RecordKey): boolean {
-  return keys.some((candidate) => isSameRecord(candidate, key));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { sumBy, type RecordKey } from "../records";
-import { includesRecord } from "./rejected-records";
+import { includesRecord } from "./record-keys";
 import type { StoreState } from "./state";
 
 export function selectPendingChangeCount({ queue }: StoreState): number {

@@ -27,8 +27,9 @@ export function applySyncResult(
   // rejected, then so were its children, which therefore go again too.
   const settledChanges = batch.filter((change) => isCurrentVersion(state.tables, change));
   const resavedChanges = rejectedChanges.filter((change) => !settledChanges.includes(change));
+  const settledKeys = settledChanges.map(getRecordKey);
   const queue = enqueueRecords(
-    dequeueRecords(state.queue, settledChanges.map(getRecordKey)),
+    dequeueRecords(state.queue, settledKeys),
     listDescendants(state.tables, resavedChanges.map(getRecordKey)),
   );
 
@@ -39,7 +40,7 @@ export function applySyncResult(
     ...state,
     queue,
     tables: applyChanges(state.tables, serverChanges),
-    rejectedRecords: removeRejectedRecords(state.rejectedRecords, serverKeys),
+    rejectedRecords: removeRejectedRecords(state.rejectedRecords, settledKeys.concat(serverKeys)),
   };
 
   for (const change of rejectedChanges) {

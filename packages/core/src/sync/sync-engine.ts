@@ -83,17 +83,13 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
 
   async function attemptSync(signal: AbortSignal): Promise<void> {
     clearTimeout(syncTimer);
-    if (!connectivity.isOnline()) {
-      liveSocket.disconnect();
-      status.setState({ isOffline: true });
-      return;
-    }
+    if (!connectivity.isOnline()) return handleDisconnection();
 
     status.setState({ isSyncing: true });
     try {
       await runAuthenticated(dependencies, syncAccount, signal);
       failureCount = 0;
-      status.setState({ isSyncing: false, isOffline: false, error: null });
+      reportOutcome(null);
       if (deferredCursor !== null) handleLiveCursor(deferredCursor);
     } catch (error) {
       if (signal.aborted) status.setState({ isSyncing: false });
@@ -107,9 +103,14 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     await pushTokenUploader.uploadPushToken(context);
   }
 
+  function reportOutcome(error: RequestError | null): void {
+    const isOffline = !connectivity.isOnline() || (error !== null && isServerUnavailable(error));
+    status.setState({ isSyncing: false, isOffline, error });
+  }
+
   function handleFailure(error: RequestError): void {
     failureCount += 1;
-    status.setState({ isSyncing: false, isOffline: isServerUnavailable(error), error });
+    reportOutcome(error);
     scheduleSync(Math.max(getRetryDelayMs(failureCount), (error.retryAfterSeconds ?? 0) * 1000));
   }
 
@@ -126,8 +127,16 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   }
 
   function handleConnectivityChange(): void {
-    // The banner must not wait for the timeout of a request that is in flight.
-    if (!connectivity.isOnline()) status.setState({ isOffline: true });
+    if (!connectivity.isOnline()) handleDisconnection();
+    else if (status.getState().isOffline) syncWithoutBackoff();
+  }
+
+  function handleDisconnection(): void {
+    liveSocket.disconnect();
+    status.setState({ isOffline: true });
+  }
+
+  function syncWithoutBackoff(): void {
     failureCount = 0;
     void operations.runSync();
   }
@@ -139,7 +148,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       store.subscribe(handleStoreChange),
       connectivity.subscribe(handleConnectivityChange),
     ];
-    handleConnectivityChange();
+    syncWithoutBackoff();
   }
 
   function stop(): void {

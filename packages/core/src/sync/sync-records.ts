@@ -1,6 +1,5 @@
 import { hasErrorCode, type ApiClient, type RequestContext } from "../api";
-import { ENTITY_NAMES, listRecords, type RecordKey, type RecordMetadata } from "../records";
-import { addNotice, enqueueRecords } from "../store";
+import { addNotice, enqueueRecords, getRecordKey, listAllChanges } from "../store";
 import type { Clock, Store, StoreState } from "../store";
 import { applySyncResult } from "./apply-result";
 import { fetchPages } from "./fetch-pages";
@@ -55,11 +54,8 @@ async function drainQueue(
 
 /** The server is a new account or a restored backup, so it may lack any record. */
 function enqueueAllRecords({ tables, queue, account }: StoreState): Partial<StoreState> {
-  const keys = ENTITY_NAMES.flatMap((entity) =>
-    listRecords<RecordMetadata>(tables[entity]).map(({ id }): RecordKey => ({ entity, id })),
-  );
   return {
-    queue: enqueueRecords(queue, keys),
+    queue: enqueueRecords(queue, listAllChanges(tables).map(getRecordKey)),
     rejectedRecords: [],
     account: { ...account, cursor: null },
   };
