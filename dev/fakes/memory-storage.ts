@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from "@fukuro/core/store";
 
+export class StorageWriteError extends Error {}
+
 export interface MemoryStorage extends KeyValueStorage {
   /** Lets `writeCount` more writes succeed, then throws as a full disk does. `Infinity` undoes it. */
   failAfterWrites(writeCount: number): void;
@@ -11,7 +13,7 @@ export function createMemoryStorage(entries: Record<string, string> = {}): Memor
   let remainingWriteCount = Infinity;
 
   function countWrite(key: string): void {
-    if (remainingWriteCount === 0) throw new Error(`Storage write failed: key=${key}`);
+    if (remainingWriteCount === 0) throw new StorageWriteError(`Storage write failed: key=${key}`);
     remainingWriteCount -= 1;
   }
 

@@ -1,0 +1,119 @@
+import { listAllChanges } from "@fukuro/core/store";
+
+import { createSeedData } from "../../dev/seed";
+import { LOCALE, type Device } from "./device";
+import { correctInvalidMaterials, makeRandomEdit } from "./edits";
+import { checkInvariants } from "./invariants";
+import { DAY_MS, HOUR_MS, Simulation, START_DATE } from "./simulation";
+
+const STEP_COUNT = 60;
+/** Enough sessions for a download of more than one page. */
+const LONG_HISTORY_SESSION_COUNT = 250;
+const LONG_HISTORY_SEED_INTERVAL = 20;
+
+type Step = (simulation: Simulation, device: Device) => void | Promise<void>;
+
+const editRecords: Step = ({ random }, device) => device.dispatch(makeRandomEdit, random);
+
+/** While each response is on its way, any device may edit, and any other may sync. */
+const syncWithInterleaving: Step = async (simulation, device) => {
+  const { random, devices } = simulation;
+  simulation.beforeResponse = async (receiver) => {
+    if (receiver !== device || !random.drawBoolean(0.15)) return;
+    const actingDevice = random.drawItem(devices);
+    actingDevice.dispatch(makeRandomEdit, random);
+    if (actingDevice !== device) await actingDevice.syncNow();
+  };
+  await device.syncNow();
+  simulation.beforeResponse = async () => {};
+};
+
+/** The storage stops between two writes. Then the app restarts, or space is freed under it. */
+const interruptWrites: Step = async (simulation, device) => {
+  const { random } = simulation;
+  device.storage.failAfterWrites(random.drawInteger(12));
+  await random.drawItem([editRecords, syncWithInterleaving])(simulation, device);
+  if (random.drawBoolean(0.8)) {
+    // The journal's replay at launch is interrupted too.
+    device.storage.failAfterWrites(random.drawInteger(24));
+    device.restartApp();
+  }
+  device.storage.failAfterWrites(Infinity);
+};
+
+const advanceTime: Step = (simulation) => {
+  simulation.now += simulation.random.drawItem([1, HOUR_MS, DAY_MS]);
+};
+
+const deliverDelayedRequests: Step = ({ network }) => network.deliverDelayedRequests();
+
+/** What a device meets after the operator has restored the database. */
+const invalidateCursor: Step = (_simulation, device) => {
+  device.client.store.updateAccount({ cursor: "previous:1" });
+};
+
+const reinstallApp: Step = (_simulation, device) => {
+  if (device.isBackedUp) device.reinstallApp();
+};
+
+/** The device registers again, works on that account for a while, then restores its address. */
+const loseToken: Step = async (simulation, device) => {
+  // Right after a reinstall the device has no address, so a restore would replace its records.
+  if (device.client.account.wouldReplaceData(simulation.email)) return;
+  await device.tokenStore.remove();
+  await syncWithInterleaving(simulation, device);
+  await editRecords(simulation, device);
+  await device.restoreAccount(await device.requestCode(simulation.email));
+};
+
+const STEP_WEIGHTS = new Map([
+  [editRecords, 30],
+  [syncWithInterleaving, 8],
+  [interruptWrites, 5],
+  [advanceTime, 3],
+  [deliverDelayedRequests, 2],
+  [reinstallApp, 1],
+]);
+const STEPS = [...STEP_WEIGHTS].flatMap(([step, weight]) => new Array<Step>(weight).fill(step));
+
+/** Each uploads every record again, and an address gets few codes, so a run takes one of them. */
+const RECOVERY_STEPS = [invalidateCursor, loseToken];
+
+/** Runs random edits and faults on two or three devices, then checks every copy. */
+export async function runSeed(seed: number): Promise<void> {
+  const simulation = new Simulation(seed);
+  const { random, devices } = simulation;
+  await addDevices(simulation, seed);
+
+  const steps = Array.from({ length: STEP_COUNT }, () => random.drawItem(STEPS));
+  steps[random.drawInteger(STEP_COUNT)] = random.drawItem(RECOVERY_STEPS);
+  for (const step of steps) await step(simulation, random.drawItem(devices));
+
+  for (const device of devices) device.dispatch(correctInvalidMaterials, undefined);
+  await simulation.syncAllDevices();
+  for (const device of devices) device.restartApp();
+  checkInvariants(simulation, await simulation.downloadServerTables());
+}
+
+async function addDevices(simulation: Simulation, seed: number): Promise<void> {
+  const { random } = simulation;
+  const hasLongHistory = seed % LONG_HISTORY_SEED_INTERVAL === 0;
+
+  function addDevice(): Promise<Device> {
+    return simulation.addDevice({
+      clockOffsetMs: random.drawItem([-DAY_MS, 0, DAY_MS]),
+      maxBatchSize: hasLongHistory ? 500 : random.drawItem([2, 5, 20, 500]),
+    });
+  }
+
+  const firstDevice = await addDevice();
+  if (hasLongHistory) {
+    const options = { seed, sessionCount: LONG_HISTORY_SESSION_COUNT, today: START_DATE };
+    const changes = listAllChanges(createSeedData({ ...options, ...LOCALE }));
+    firstDevice.dispatch(() => ({ changes, result: undefined }), undefined);
+    await firstDevice.syncNow();
+  }
+  simulation.network.faultRate = random.drawItem([0.05, 0.2, 0.4]);
+  await addDevice();
+  if (random.drawBoolean(0.5)) await addDevice();
+}

@@ -1,0 +1,54 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { setTimeout } from "node:timers/promises";
+
+const SERVER_DIRECTORY = path.join(__dirname, "../../server");
+const PORT = process.env.SIMULATION_API_PORT ?? "8130";
+const POLL_INTERVAL_MS = 100;
+
+export const BASE_URL = `http://127.0.0.1:${PORT}`;
+
+/** Starts the development server on its own database. Resolves to the function that stops it. */
+export async function startServer(): Promise<() => void> {
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgres:///fukuro");
+  databaseUrl.pathname += "_simulation";
+  const server = spawn("poetry", ["-C", SERVER_DIRECTORY, "run", "python", "-m", "dev"], {
+    stdio: ["ignore", "ignore", "pipe"],
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl.href,
+      API_HOST: "127.0.0.1",
+      API_PORT: PORT,
+      // Empty rates turn the throttles off, because every simulated device shares one address.
+      THROTTLE_ACCOUNT_RATE: "",
+      THROTTLE_REGISTRATION_RATE: "",
+      THROTTLE_EMAIL_CODE_RATE: "",
+    },
+  });
+  // Django warns about every 4xx response, and the simulated faults cause many.
+  createInterface(server.stderr).on("line", (line) => {
+    if (!line.includes(" WARNING ")) console.error(line);
+  });
+  await once(server, "spawn");
+
+  while (!(await isHealthy())) {
+    if (server.exitCode !== null) throw new Error(`The server exited: exitCode=${server.exitCode}`);
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  return () => server.kill();
+}
+
+async function isHealthy(): Promise<boolean> {
+  const response = await fetch(`${BASE_URL}/health`).catch(() => null);
+  return response?.ok ?? false;
+}
+
+export async function readLastCode(email: string): Promise<string> {
+  const response = await fetch(`${BASE_URL}/dev/outbox?format=json`);
+  const { emails } = (await response.json()) as { emails: { to: string; body: string }[] };
+  const code = emails.findLast(({ to }) => to === email)?.body.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`The outbox has no code: email=${email}`);
+  return code;
+}
