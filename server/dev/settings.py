@@ -23,6 +23,7 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 MAILER = "dev.fake_mailer.FakeMailer"
 PUSH_SERVICE = "dev.fake_push_service.FakePushService"
 
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 # Eager tasks run one after another, so more senders would add nothing.
