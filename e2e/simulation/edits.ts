@@ -2,7 +2,7 @@
 import * as actions from "@fukuro/core/actions";
 import type { Action, ActionContext, ActionOutcome } from "@fukuro/core/actions";
 import { addDays, type LocalDate } from "@fukuro/core/dates";
-import { listLiveRecords, type Tables } from "@fukuro/core/records";
+import { listLiveRecords, type StudySession, type Tables } from "@fukuro/core/records";
 import { getReviewState } from "@fukuro/core/reviews";
 import type { SessionInput } from "@fukuro/core/sessions";
 
@@ -21,11 +21,18 @@ const logSession: RandomEdit = (tables, random, context) => {
   return actions.saveSession(tables, { ...drawSessionFields(random, context), material }, context);
 };
 
-const editSession: RandomEdit = (tables, random, context) =>
-  editAnyRecord(random, listLiveRecords(tables.studySession), ({ id, materialId }) => {
+/** Returns the edit that gives `session` new values. */
+export function createSessionEdit({ id, materialId }: StudySession): RandomEdit {
+  return (tables, random, context) => {
     const input = { ...drawSessionFields(random, context), id, material: { id: materialId } };
     return actions.saveSession(tables, input, context);
-  });
+  };
+}
+
+const editSession: RandomEdit = (tables, random, context) =>
+  editAnyRecord(random, listLiveRecords(tables.studySession), (session) =>
+    createSessionEdit(session)(tables, random, context),
+  );
 
 const deleteSession: RandomEdit = (tables, random, context) =>
   editAnyRecord(random, listLiveRecords(tables.studySession), ({ id }) =>

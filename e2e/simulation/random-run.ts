@@ -2,7 +2,7 @@ import { listAllChanges } from "@fukuro/core/store";
 
 import { createSeedData } from "../../dev/seed";
 import { LOCALE, type Device } from "./device";
-import { correctInvalidMaterials, makeRandomEdit } from "./edits";
+import { correctInvalidMaterials, createSessionEdit, makeRandomEdit } from "./edits";
 import { checkInvariants } from "./invariants";
 import { DAY_MS, HOUR_MS, Simulation, START_DATE } from "./simulation";
 
@@ -15,14 +15,27 @@ type Step = (simulation: Simulation, device: Device) => void | Promise<void>;
 
 const editRecords: Step = ({ random }, device) => device.dispatch(makeRandomEdit, random);
 
-/** While each response is on its way, any device may edit, and any other may sync. */
+const editLatestSession: Step = ({ random }, device) => {
+  const change = device.savedChanges.findLast((saved) => saved.entity === "studySession");
+  if (change) device.dispatch(createSessionEdit(change.record), random);
+};
+
+const editAndSyncOtherDevice: Step = async (simulation, device) => {
+  const otherDevice = simulation.random.drawItem(
+    simulation.devices.filter((other) => other !== device),
+  );
+  await editRecords(simulation, otherDevice);
+  await otherDevice.syncNow();
+};
+
+const INTERLEAVED_STEPS = [editRecords, editLatestSession, editAndSyncOtherDevice];
+
+/** Syncs, and may take another step while each response is on its way. */
 const syncWithInterleaving: Step = async (simulation, device) => {
-  const { random, devices } = simulation;
+  const { random } = simulation;
   simulation.beforeResponse = async (receiver) => {
-    if (receiver !== device || !random.drawBoolean(0.15)) return;
-    const actingDevice = random.drawItem(devices);
-    actingDevice.dispatch(makeRandomEdit, random);
-    if (actingDevice !== device) await actingDevice.syncNow();
+    if (receiver !== device || !random.drawBoolean(0.3)) return;
+    await random.drawItem(INTERLEAVED_STEPS)(simulation, device);
   };
   await device.syncNow();
   simulation.beforeResponse = async () => {};
