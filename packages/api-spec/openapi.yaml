@@ -400,6 +400,7 @@ components:
         id:
           type: string
           description: '`<reason>:<refId>`'
+          maxLength: 80
           pattern: ^[0-9a-zA-Z:-]+$
         data:
           $ref: '#/components/schemas/CoinEntryData'
@@ -567,6 +568,7 @@ components:
           format: date-time
         id:
           type: string
+          maxLength: 36
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
         data:
           $ref: '#/components/schemas/MaterialData'
@@ -664,6 +666,7 @@ components:
           format: date-time
         id:
           type: string
+          maxLength: 2
           pattern: ^me$
         data:
           $ref: '#/components/schemas/PreferencesData'
@@ -711,6 +714,7 @@ components:
           format: date-time
         id:
           type: string
+          maxLength: 2
           pattern: ^me$
         data:
           $ref: '#/components/schemas/ProfileData'
@@ -809,6 +813,7 @@ components:
         id:
           type: string
           description: '`<sessionId>:<stage>`'
+          maxLength: 80
           pattern: ^[0-9a-zA-Z:-]+$
         data:
           $ref: '#/components/schemas/ReviewTaskData'
@@ -828,6 +833,7 @@ components:
       properties:
         sessionId:
           type: string
+          maxLength: 36
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
         stage:
           type: integer
@@ -862,6 +868,7 @@ components:
           format: date-time
         id:
           type: string
+          maxLength: 36
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
         data:
           $ref: '#/components/schemas/ScoreRecordData'
@@ -940,6 +947,7 @@ components:
           format: date-time
         id:
           type: string
+          maxLength: 36
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
         data:
           $ref: '#/components/schemas/StudySessionData'
@@ -959,6 +967,7 @@ components:
       properties:
         materialId:
           type: string
+          maxLength: 36
           pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
         studyDate:
           type: string

@@ -10,6 +10,7 @@ from django.utils import timezone
 
 SINGLETON_CLIENT_ID = "me"
 DEFAULT_REMINDER_TIME = time(19, 0)
+MAX_CLIENT_ID_LENGTH = 80
 MAX_ITEM_ID_LENGTH = 64
 MAX_PUSH_TOKEN_LENGTH = 1024
 MIN_DAILY_GOAL_MINUTES = 5
@@ -46,7 +47,7 @@ class SyncedRecord(models.Model):
     # Both composite indexes start with `user`, so it needs no index of its own.
     user = models.ForeignKey(User, on_delete=models.CASCADE, db_index=False)
     # The `id` in the API. It is unique within an account only.
-    client_id = models.CharField(max_length=80)
+    client_id = models.CharField(max_length=MAX_CLIENT_ID_LENGTH)
     version = models.PositiveBigIntegerField()
     # Set from the device's clock. It resolves conflicts and plays no part in cursors.
     updated_at = models.DateTimeField()

@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime
 from typing import Any
 
-from django.core.validators import RegexValidator
+from django.core.validators import MaxLengthValidator, RegexValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -29,11 +29,16 @@ class TextField(serializers.CharField):
 
 
 class PatternField(TextField):
-    """Text that `pattern` matches in full."""
+    """Text that `pattern` matches in full. The pattern must admit only printable ASCII."""
 
-    def __init__(self, pattern: str, **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.validators.append(RegexValidator(rf"^{pattern}\Z", f"The value must match {pattern}."))
+    def __init__(self, pattern: str, *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, **kwargs)
+        # These replace the default checks for NUL and surrogates, which scan each character in
+        # Python and which the pattern makes redundant.
+        self.validators = [
+            MaxLengthValidator(max_length),
+            RegexValidator(rf"^{pattern}\Z", f"The value must match {pattern}."),
+        ]
 
 
 class LocalDateField(serializers.DateField):

@@ -20,7 +20,7 @@ from sync.serializers.records import ID_PATTERN
 @dataclass(frozen=True)
 class ApplyResult:
     rejections: list[Rejection] = field(default_factory=list)
-    # By entity name, the ids of the changes that lost a conflict or were rejected.
+    # By entity name, the ids of the stored rows whose change lost a conflict or was rejected.
     unapplied_ids: dict[str, set[str]] = field(default_factory=dict)
 
 
@@ -57,7 +57,7 @@ class EntityBatch:
         self.rejections: list[Rejection] = []
 
     def apply(self) -> set[str]:
-        """Store the acceptable changes, and return the ids of the stored rows of the others."""
+        """Store the acceptable changes. Return the ids of the others that have a stored row."""
         submitted_ids = [_get_string(change, "id") for change in self.changes]
         stored_by_id = self._load_records(submitted_ids)
 

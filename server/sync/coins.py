@@ -24,6 +24,8 @@ def check_coin_entries(*, user: User, entries: list[CoinEntry]) -> dict[str, Rej
 
 def _find_capped_ids(user: User, entries: list[CoinEntry]) -> list[str]:
     session_entries = [entry for entry in entries if entry.reason == CoinReason.SESSION]
+    if not session_entries:
+        return []
     stored_entries = CoinEntry.objects.filter(
         user=user,
         reason=CoinReason.SESSION,

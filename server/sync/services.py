@@ -1,5 +1,5 @@
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager, nullcontext, suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -39,7 +39,8 @@ def sync_account(
         page_end_version = min(since_version + PAGE_VERSION_COUNT, user.sync_version)
         has_more = page_end_version < user.sync_version
 
-        with _track_reminder_schedule(user=user, now=now):
+        edits_preferences = any(change.get("entity") == "preferences" for change in changes)
+        with _track_reminder_schedule(user=user, now=now) if edits_preferences else nullcontext():
             result = apply_changes(user=user, changes=changes)
 
         # Read after the writes, so that the page omits the rows that this request replaced.

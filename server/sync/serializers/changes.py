@@ -6,7 +6,7 @@ from typing import Any
 from django.db import models
 from rest_framework import serializers
 
-from accounts.models import SINGLETON_CLIENT_ID
+from accounts.models import MAX_CLIENT_ID_LENGTH, SINGLETON_CLIENT_ID
 from api.fields import PatternField, TimestampField
 from api.serializers import CamelCaseSerializer, JsonObject
 from sync.serializers import records
@@ -55,7 +55,7 @@ class ChangeSerializer(CamelCaseSerializer):
 
 
 class PreferencesChangeSerializer(ChangeSerializer):
-    id = PatternField(SINGLETON_CLIENT_ID)
+    id = PatternField(SINGLETON_CLIENT_ID, max_length=len(SINGLETON_CLIENT_ID))
 
     entity_name = "preferences"
     data_serializer_class = records.PreferencesDataSerializer
@@ -63,7 +63,7 @@ class PreferencesChangeSerializer(ChangeSerializer):
 
 
 class ProfileChangeSerializer(ChangeSerializer):
-    id = PatternField(SINGLETON_CLIENT_ID)
+    id = PatternField(SINGLETON_CLIENT_ID, max_length=len(SINGLETON_CLIENT_ID))
 
     entity_name = "profile"
     data_serializer_class = records.ProfileDataSerializer
@@ -71,14 +71,14 @@ class ProfileChangeSerializer(ChangeSerializer):
 
 
 class MaterialChangeSerializer(ChangeSerializer):
-    id = PatternField(records.UUID_PATTERN)
+    id = records.UuidField()
 
     entity_name = "material"
     data_serializer_class = records.MaterialDataSerializer
 
 
 class StudySessionChangeSerializer(ChangeSerializer):
-    id = PatternField(records.UUID_PATTERN)
+    id = records.UuidField()
 
     entity_name = "studySession"
     data_serializer_class = records.StudySessionDataSerializer
@@ -89,7 +89,9 @@ class StudySessionChangeSerializer(ChangeSerializer):
 
 
 class ReviewTaskChangeSerializer(ChangeSerializer):
-    id = PatternField(records.ID_PATTERN, help_text="`<sessionId>:<stage>`")
+    id = PatternField(
+        records.ID_PATTERN, max_length=MAX_CLIENT_ID_LENGTH, help_text="`<sessionId>:<stage>`"
+    )
 
     entity_name = "reviewTask"
     data_serializer_class = records.ReviewTaskDataSerializer
@@ -101,7 +103,7 @@ class ReviewTaskChangeSerializer(ChangeSerializer):
 
 
 class ScoreRecordChangeSerializer(ChangeSerializer):
-    id = PatternField(records.UUID_PATTERN)
+    id = records.UuidField()
 
     entity_name = "scoreRecord"
     data_serializer_class = records.ScoreRecordDataSerializer
@@ -112,7 +114,9 @@ class ScoreRecordChangeSerializer(ChangeSerializer):
 
 
 class CoinEntryChangeSerializer(ChangeSerializer):
-    id = PatternField(records.ID_PATTERN, help_text="`<reason>:<refId>`")
+    id = PatternField(
+        records.ID_PATTERN, max_length=MAX_CLIENT_ID_LENGTH, help_text="`<reason>:<refId>`"
+    )
 
     entity_name = "coinEntry"
     data_serializer_class = records.CoinEntryDataSerializer

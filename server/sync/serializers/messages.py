@@ -23,6 +23,9 @@ MAX_CHANGE_COUNT = 500
 class ChangeField(serializers.DictField):
     """Passes a change through as JSON, so that an invalid one cannot fail the whole request."""
 
+    def run_child_validation(self, data: JsonObject) -> JsonObject:
+        return data
+
     def to_representation(self, value: JsonObject) -> JsonObject:
         return value
 

@@ -25,9 +25,15 @@ from study.models import (
 )
 from study.scores import SCORE_RANGES, ScoreScale, TestType
 
-UUID_PATTERN = "[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}"
 ID_PATTERN = "[0-9a-zA-Z:-]+"
 EARNED_AMOUNT_BY_REASON = {CoinReason.SESSION: 10, CoinReason.REVIEW: 5}
+
+
+class UuidField(PatternField):
+    """A UUID that is kept as text, so that it comes back in the letter case it was sent in."""
+
+    def __init__(self) -> None:
+        super().__init__("[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}", max_length=36)
 
 
 class ItemIdField(PatternField):
@@ -102,7 +108,7 @@ class MaterialDataSerializer(CamelCaseSerializer):
 
 
 class StudySessionDataSerializer(CamelCaseSerializer):
-    material_id = PatternField(UUID_PATTERN)
+    material_id = UuidField()
     study_date = LocalDateField()
     minutes = serializers.IntegerField(min_value=1, max_value=MAX_SESSION_MINUTES)
     note = TextField(max_length=MAX_SESSION_NOTE_LENGTH, allow_blank=True)
@@ -111,7 +117,7 @@ class StudySessionDataSerializer(CamelCaseSerializer):
 
 
 class ReviewTaskDataSerializer(CamelCaseSerializer):
-    session_id = PatternField(UUID_PATTERN)
+    session_id = UuidField()
     stage = serializers.IntegerField(min_value=1, max_value=REVIEW_STAGE_COUNT)
     due_date = LocalDateField()
     status = serializers.ChoiceField(ReviewStatus.choices)
