@@ -1,5 +1,6 @@
 """The request and response bodies of `POST /sync`."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
@@ -23,8 +24,8 @@ MAX_CHANGE_COUNT = 500
 class ChangeField(serializers.DictField):
     """Passes a change through as JSON, so that an invalid one cannot fail the whole request."""
 
-    def run_child_validation(self, data: JsonObject) -> JsonObject:
-        return data
+    def run_child_validation(self, data: Mapping[str, Any]) -> JsonObject:
+        return dict(data)
 
     def to_representation(self, value: JsonObject) -> JsonObject:
         return value
