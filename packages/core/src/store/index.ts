@@ -2,7 +2,7 @@ export type { KeyValueStorage } from "./journaled-storage";
 export * from "./notices";
 export * from "./queue";
 export * from "./record-keys";
-export * from "./rejected-records";
+export { removeRejectedRecords } from "./rejected-records";
 export * from "./selectors";
 export * from "./state";
 export * from "./store";

@@ -1,4 +1,4 @@
-import { buyAvatar, deleteSession, saveMaterial } from "../actions";
+import { buyAvatar, completeReview, deleteSession, saveMaterial } from "../actions";
 import {
   createSyncedDevice,
   createTestDevice,
@@ -102,6 +102,21 @@ test("a material that is corrected during the request is uploaded with its child
 
   expect(listServerChanges(device, "reviewTask")).toHaveLength(5);
   expect(device.store.getState()).toMatchObject({ rejectedRecords: [], notices: [] });
+});
+
+test("a task is uploaded if its rejected material is corrected during the task's request", async () => {
+  const device = createTestDevice();
+  const { id, materialId } = logSession(device, { studyDate: "2027-01-08" });
+  rejectEntities(device, INVALID_MATERIAL);
+  await device.sync.syncNow();
+  device.store.dispatch(completeReview, { taskId: `${id}:1` });
+  const finishSync = await startPausedSync(device);
+  rejectEntities(device, {});
+  device.store.dispatch(saveMaterial, { id: materialId, name: "Renamed", type: "app" });
+
+  await finishSync();
+
+  expect(listServerChanges(device, "reviewTask")).toHaveLength(5);
 });
 
 test("an earning over the daily cap is removed, and its session stays", async () => {
