@@ -1,5 +1,5 @@
 import { applyChanges } from "./tables";
-import type { Preferences, Profile, RecordMetadata, Tables } from "./types";
+import type { EntityName, Preferences, Profile, RecordMetadata, Table, Tables } from "./types";
 
 /** The id of an account's only preferences record and only profile record. */
 export const SINGLETON_ID = "me";
@@ -21,7 +21,7 @@ export const DEFAULT_PROFILE: Profile = {
   examTarget: null,
 };
 
-export const EMPTY_TABLES: Tables = {
+export const EMPTY_TABLES: Readonly<Record<EntityName, Table<never>>> = {
   preferences: {},
   profile: {},
   material: {},

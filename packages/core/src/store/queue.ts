@@ -7,17 +7,6 @@ import type { EntityName, RecordKey, Table } from "../records";
  */
 export type Queue = Readonly<Record<EntityName, Table<string>>>;
 
-export const EMPTY_QUEUE: Queue = {
-  preferences: {},
-  profile: {},
-  material: {},
-  studySession: {},
-  reviewTask: {},
-  scoreRecord: {},
-  coinEntry: {},
-  ownedItem: {},
-};
-
 export function isQueued(queue: Queue, { entity, id }: RecordKey): boolean {
   return queue[entity][getPartitionKey(entity, id)]?.includes(id) ?? false;
 }

@@ -1,9 +1,9 @@
 import type { LocalDate } from "../dates";
-import { createInitialTables } from "../records";
+import { createInitialTables, EMPTY_TABLES } from "../records";
 import type { DeviceLocale, EntityName, RecordKey, Tables } from "../records";
 import type { TitleId } from "../rewards";
 import type { TimerState } from "../timer";
-import { EMPTY_QUEUE, type Queue } from "./queue";
+import type { Queue } from "./queue";
 
 export type Appearance = "system" | "light" | "dark";
 
@@ -61,7 +61,7 @@ export interface StoreState {
 export function createInitialState(locale: DeviceLocale): StoreState {
   return {
     tables: createInitialTables(locale),
-    queue: EMPTY_QUEUE,
+    queue: EMPTY_TABLES,
     rejectedRecords: [],
     notices: [],
     account: {
