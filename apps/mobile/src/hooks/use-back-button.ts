@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Handles Android's back button while the component is mounted, ahead of the navigator. */
+export function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", handlePress);
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,31 @@
+import type { Client } from "@fukuro/core/client";
+import type { Tables } from "@fukuro/core/records";
+import type { StoreState } from "@fukuro/core/store";
+import type { SyncStatus } from "@fukuro/core/sync";
+import { createContext } from "react";
+import { useStore } from "zustand";
+
+import { useRequiredContext } from "./use-required-context";
+
+export const ClientContext = createContext<Client | null>(null);
+
+export function useClient(): Client {
+  return useRequiredContext(ClientContext, "ClientProvider");
+}
+
+/** `selector` must return the same object for the same state, as core's selectors do. */
+export function useStoreState<Value>(selector: (state: StoreState) => Value): Value {
+  return useStore(useClient().store, selector);
+}
+
+/** Subscribes to one of core's selectors: `useSelector(selectDueReviews, today)`. */
+export function useSelector<Arguments extends unknown[], Value>(
+  selector: (tables: Tables, ...args: Arguments) => Value,
+  ...args: Arguments
+): Value {
+  return useStoreState((state) => selector(state.tables, ...args));
+}
+
+export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): Value {
+  return useStore(useClient().sync.status, selector);
+}
