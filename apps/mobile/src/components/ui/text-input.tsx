@@ -1,0 +1,38 @@
+import { clsx } from "clsx";
+import { type ComponentProps, type ReactElement, type Ref, use } from "react";
+import { TextInput as NativeTextInput } from "react-native";
+
+import { ColorSchemeContext, useColors } from "~/hooks/use-colors";
+import { TYPE_SCALE } from "~/styles/tokens";
+
+export interface TextInputProps extends Omit<ComponentProps<typeof NativeTextInput>, "style"> {
+  ref?: Ref<NativeTextInput>;
+  variant?: "body" | "hero";
+  width?: number;
+}
+
+/** An input in the app's font and colors, without a frame or a label. */
+export function TextInput({
+  variant = "body",
+  width,
+  className,
+  ...props
+}: TextInputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeTextInput
+      className={clsx(
+        "font-sans text-foreground outline-none",
+        variant === "hero" && "font-bold",
+        className,
+      )}
+      // The text-* classes add a line height, which moves a one-line input off center on iOS.
+      style={{ fontSize: TYPE_SCALE[variant].fontSize, width }}
+      maxFontSizeMultiplier={variant === "hero" ? 1 : 2}
+      placeholderTextColor={colors.foregroundSubtle}
+      selectionColor={colors.accent}
+      keyboardAppearance={use(ColorSchemeContext)}
+      {...props}
+    />
+  );
+}
