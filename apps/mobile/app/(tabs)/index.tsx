@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { HomeHeader } from "~/components/home/home-header";
+import { RecentMaterialChips } from "~/components/home/recent-material-chips";
+import { RestoreLink } from "~/components/home/restore-link";
+import { TodayCard } from "~/components/home/today-card";
+import { DueReviewSections } from "~/components/reviews/due-review-sections";
+import { AddSessionButton } from "~/components/sessions/add-session-button";
+import { OfflineBanner } from "~/components/shell/offline-banner";
+import { useSyncRefreshControl } from "~/components/shell/use-sync-refresh-control";
+import { FloatingButtons } from "~/components/ui/floating-buttons";
+import { Screen, ScreenScrollView } from "~/components/ui/screen";
+
+export default function HomeRoute(): ReactElement {
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <OfflineBanner />
+      <ScreenScrollView bottomEdge="floatingButtons" refreshControl={refreshControl}>
+        <TodayCard />
+        <RecentMaterialChips />
+        <DueReviewSections />
+        <RestoreLink />
+      </ScreenScrollView>
+      <FloatingButtons>
+        <AddSessionButton />
+      </FloatingButtons>
+    </Screen>
+  );
+}

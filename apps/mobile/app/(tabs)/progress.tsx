@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OfflineBanner } from "~/components/shell/offline-banner";
+import { Screen } from "~/components/ui/screen";
+import { TabHeader } from "~/components/ui/screen-header";
+
+export default function ProgressRoute(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <TabHeader title={t("shell.tabs.progress")} />
+      <OfflineBanner />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { SaveSessionResult } from "@fukuro/core/actions";
+import { useSegments } from "expo-router";
+import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
+
+import { useStoreActions } from "~/components/shell/use-store-actions";
+import { useClient, useStoreState } from "~/hooks/use-client";
+import { useRequiredContext } from "~/hooks/use-required-context";
+import { useToday } from "~/hooks/use-today";
+
+import { CelebrationSheet } from "./celebration-sheet";
+
+/** Celebrates the first session, a new title, or the daily goal. Returns false for any other save. */
+type CelebrateSave = (result: SaveSessionResult) => boolean;
+
+const CelebrationContext = createContext<CelebrateSave | null>(null);
+
+export function useCelebrateSave(): CelebrateSave {
+  return useRequiredContext(CelebrationContext, "CelebrationProvider");
+}
+
+export function CelebrationProvider({ children }: PropsWithChildren): ReactElement {
+  const { store } = useClient();
+  const { updateDeviceState } = useStoreActions();
+  const today = useToday();
+  const titleIds = useStoreState((state) => state.deviceState.uncelebratedTitleIds);
+  const [saveResult, setSaveResult] = useState<SaveSessionResult | null>(null);
+  // A native modal would cover the sheet, so the sheet waits until the form has closed.
+  const isFormOpen = useSegments()[0] === "(modals)";
+
+  function celebrateSave(result: SaveSessionResult): boolean {
+    // The save has just changed the store, so `titleIds` is one render behind.
+    const { goalCelebratedOn, uncelebratedTitleIds } = store.getState().deviceState;
+    const isNewGoal = result.hasCrossedDailyGoal && goalCelebratedOn !== today;
+    if (!isNewGoal && !result.isFirstSession && uncelebratedTitleIds.length === 0) return false;
+
+    if (isNewGoal) updateDeviceState({ goalCelebratedOn: today });
+    setSaveResult(result);
+    return true;
+  }
+
+  function handleDismiss(): void {
+    setSaveResult(null);
+    updateDeviceState({ uncelebratedTitleIds: [] });
+  }
+
+  return (
+    <CelebrationContext value={celebrateSave}>
+      {children}
+      {!isFormOpen && (saveResult !== null || titleIds.length > 0) && (
+        <CelebrationSheet saveResult={saveResult} titleIds={titleIds} onDismiss={handleDismiss} />
+      )}
+    </CelebrationContext>
+  );
+}

@@ -1,0 +1,45 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "~/components/ui/button";
+import { Section } from "~/components/ui/section";
+
+import { ReviewList, type ReviewListProps } from "./review-list";
+
+const COLLAPSED_ROW_COUNT = 3;
+const PAGE_SIZE = 10;
+
+export function OverdueReviewList({ reviews, controls }: ReviewListProps): ReactElement {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(COLLAPSED_ROW_COUNT);
+  const hiddenCount = reviews.length - visibleCount;
+
+  return (
+    <Section
+      title={t("reviews.overdue")}
+      action={
+        <View className="-mr-4">
+          <Button
+            label={t("reviews.skipAll")}
+            variant="link"
+            shape="pill"
+            onPress={() => controls.onSkip(reviews)}
+          />
+        </View>
+      }
+    >
+      <ReviewList reviews={reviews.slice(0, visibleCount)} controls={controls} />
+      {hiddenCount > 0 && (
+        <Button
+          label={t("reviews.showMore", { hiddenCount })}
+          icon={ChevronDown}
+          variant="ghost"
+          shape="pill"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

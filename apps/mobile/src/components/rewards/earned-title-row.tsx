@@ -1,0 +1,52 @@
+import { equipTitle } from "@fukuro/core/actions";
+import { selectEquippedTitleId, type TitleId } from "@fukuro/core/rewards";
+import Award from "lucide-react-native/icons/award";
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useStoreActions } from "~/components/shell/use-store-actions";
+import { Badge } from "~/components/ui/badge";
+import { Button } from "~/components/ui/button";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
+import { useSelector } from "~/hooks/use-client";
+import { playSelectionHaptic } from "~/lib/haptics";
+
+interface EarnedTitleRowProps {
+  titleId: TitleId;
+  /** Defaults to the title's unlock condition. */
+  subtitle?: string;
+}
+
+export function EarnedTitleRow({ titleId, subtitle }: EarnedTitleRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { dispatch } = useStoreActions();
+  const isEquipped = useSelector(selectEquippedTitleId) === titleId;
+  const name = t(`catalog.titles.${titleId}.name`);
+
+  function handleEquip(): void {
+    if (dispatch(equipTitle, { titleId }).isSaved) playSelectionHaptic();
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle ?? t(`catalog.titles.${titleId}.condition`)}
+      leading={<IconTile icon={Award} tone="coin" />}
+      action={
+        isEquipped ? (
+          <Badge label={t("rewards.equipped")} icon={Check} />
+        ) : (
+          <Button
+            label={t("rewards.equip")}
+            aria-label={t("rewards.equipLabel", { name })}
+            variant="secondary"
+            shape="pill"
+            onPress={handleEquip}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+
+export type SessionRouteParams = {
+  /** The session to edit. The other parameters fill the form of a new session. */
+  id?: string;
+  materialId?: string;
+  studyDate?: string;
+  minutes?: string;
+  /** With `timer`, saving also clears the timer. */
+  source?: "timer";
+};
+
+export function openSessionForm(params: SessionRouteParams = {}): void {
+  // Unlike `push`, `navigate` opens one form after a double tap.
+  router.navigate({ pathname: "/session", params });
+}
