@@ -1,2 +1,3 @@
 export type { SeedOptions } from "./seed-context";
 export { createSeedData } from "./seed-data";
+export { storeTables } from "./store-tables";

@@ -1,0 +1,21 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { AppRoot } from "~/app-root";
+
+import { createDevServices } from "./dev-services";
+import { readLaunchOptions } from "./launch-options";
+import { loadPreviewFonts } from "./preview-fonts";
+
+if (Platform.OS === "web") loadPreviewFonts();
+
+const services = createDevServices(readLaunchOptions());
+
+function DevApp(): ReactElement {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(DevApp);
