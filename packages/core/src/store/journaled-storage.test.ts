@@ -1,5 +1,5 @@
-import { createMemoryStorage } from "../../../../dev/fakes/memory-storage";
 import { createJournaledStorage, type JournaledStorage } from "./journaled-storage";
+import { createMemoryStorage } from "../../../../dev/fakes/memory-storage";
 
 const BATCH = [
   ["changed", "new"],

@@ -1,11 +1,11 @@
 import { buyAvatar, saveMaterial, updatePreferences } from "../actions";
+import { addNotice } from "./notices";
 import {
   createTestDevice,
   editSession,
   getPendingChangeCount,
   logSession,
 } from "../client/tests/test-device";
-import { addNotice } from "./notices";
 
 const MATERIAL_INPUT = { name: "Podcast", type: "app" } as const;
 

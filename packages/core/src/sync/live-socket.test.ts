@@ -1,10 +1,10 @@
+import { createStartedDevice, installDeterministicTimers } from "./tests/started-device";
 import {
   getServerAccount,
   listSyncRequests,
   logSession,
   type TestDevice,
 } from "../client/tests/test-device";
-import { createStartedDevice, installDeterministicTimers } from "./tests/started-device";
 
 installDeterministicTimers();
 

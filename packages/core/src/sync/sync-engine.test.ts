@@ -1,3 +1,4 @@
+import { createStartedDevice, installDeterministicTimers } from "./tests/started-device";
 import type { FakeFailure } from "../../../../dev/fakes/fake-api";
 import {
   createTestDevice,
@@ -5,7 +6,6 @@ import {
   listSyncRequests,
   logSession,
 } from "../client/tests/test-device";
-import { createStartedDevice, installDeterministicTimers } from "./tests/started-device";
 
 installDeterministicTimers();
 

@@ -1,0 +1,68 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { buildLog } from "../support/build-log";
+import { advanceTime, pressButton } from "../support/interactions";
+import { createFakeServices, renderApp } from "../support/render-app";
+
+const OFFLINE_MESSAGE = "Offline – changes will sync.";
+
+describe("the offline banner", () => {
+  test("shows without a connection", async () => {
+    const { connectivity } = await renderApp();
+
+    await act(async () => connectivity.setOnline(false));
+
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeVisible();
+  });
+
+  test("shows while the server fails", async () => {
+    const services = createFakeServices();
+    services.fakeApi.setFailure("captive_portal");
+
+    await renderApp({ services });
+
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeVisible();
+  });
+
+  test("goes when a retry succeeds", async () => {
+    const services = createFakeServices();
+    services.fakeApi.setFailure("network_error");
+    await renderApp({ services });
+
+    services.fakeApi.setFailure(null);
+    await advanceTime(60_000);
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+  });
+});
+
+describe("the recovery screen", () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  test("explains unreadable data and leaves it unchanged", async () => {
+    const services = await renderApp({ tables: buildLog([{}]) });
+    screen.unmount();
+    for (const key of services.storage.getAllKeys()) services.storage.set(key, "{");
+    const entries = services.storage.getEntries();
+
+    await renderApp({ services });
+
+    expect(screen.getByText("Your log couldn’t be opened")).toBeVisible();
+    expect(services.storage.getEntries()).toEqual(entries);
+  });
+
+  test("returns to the app after a failed render", async () => {
+    const services = createFakeServices();
+    const getFirstWeekday = jest.spyOn(services, "getFirstWeekday").mockImplementation(() => {
+      throw new Error("Injected render failure");
+    });
+    await renderApp({ services, tables: buildLog([{}]) });
+    getFirstWeekday.mockRestore();
+
+    await pressButton("Try again");
+
+    expect(screen.getByRole("button", { name: "Add study" })).toBeVisible();
+  });
+});

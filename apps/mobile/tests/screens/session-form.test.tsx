@@ -1,0 +1,209 @@
+import { listLiveRecords } from "@fukuro/core/records";
+import { buildMaterial, generateTestId } from "@fukuro/core/tests";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildLog } from "../support/build-log";
+import { pressButton, pressControl, typeText } from "../support/interactions";
+import { renderApp } from "../support/render-app";
+
+async function openNewForm(query = "") {
+  const app = await renderApp({ url: `/session${query}`, tables: buildLog([]) });
+  return { ...app, listSessions: () => listLiveRecords(app.getStoredState().tables.studySession) };
+}
+
+describe("validation", () => {
+  test.each(["0", "601", "1.5", ""])(
+    "minutes %p get a message and stay as typed",
+    async (minutes) => {
+      await openNewForm();
+      await typeText("Minutes", minutes);
+
+      await pressButton("Save");
+
+      expect(screen.getByRole("alert")).toHaveTextContent("Enter a whole number from 1 to 600.");
+      expect(screen.getByLabelText("Minutes")).toHaveDisplayValue(minutes);
+    },
+  );
+
+  test("a future date gets a message", async () => {
+    await openNewForm("?studyDate=2027-01-10");
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Choose today or an earlier date.");
+  });
+
+  test("a 41-character name gets a message and stays whole", async () => {
+    await openNewForm();
+    await pressControl("radio", "New material");
+    await typeText("Material name", "a".repeat(41));
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Use 40 characters or fewer.");
+    expect(screen.getByText("41 / 40")).toBeVisible();
+  });
+
+  test("a 501-character note gets a message and stays whole", async () => {
+    await openNewForm();
+    await typeText("What you studied", "a".repeat(501));
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Use 500 characters or fewer.");
+    expect(screen.getByText("501 / 500")).toBeVisible();
+  });
+
+  test("full-width minutes are saved as a number", async () => {
+    const { listSessions } = await openNewForm();
+    await typeText("Minutes", "４５");
+
+    await pressButton("Save");
+
+    expect(listSessions()).toMatchObject([{ minutes: 45 }]);
+  });
+});
+
+describe("controls", () => {
+  test("the plus button steps to the next multiple of five", async () => {
+    await openNewForm("?minutes=12");
+
+    await pressButton("5 minutes more");
+
+    expect(screen.getByLabelText("Minutes")).toHaveDisplayValue("15");
+  });
+
+  test("the date picker jumps to another year and month", async () => {
+    const { listSessions } = await openNewForm();
+    await pressControl("radio", "Pick a date");
+    await pressButton("January 2027");
+    await pressButton("Previous year");
+    await pressControl("radio", "March 2026");
+    await pressControl("radio", "Sunday, Mar 15, 2026");
+
+    await pressButton("Save");
+
+    expect(listSessions()).toMatchObject([{ studyDate: "2026-03-15" }]);
+  });
+
+  test("the date picker disables future days", async () => {
+    await openNewForm();
+
+    await pressControl("radio", "Pick a date");
+
+    expect(screen.getByRole("radio", { name: "Sunday, January 10" })).toBeDisabled();
+  });
+
+  test("a material picked from the full list becomes the selected chip", async () => {
+    const materials = ["A", "B", "C", "D"].map((name) =>
+      buildMaterial({ id: generateTestId(), name }),
+    );
+    await renderApp({ url: "/session", tables: buildLog([], materials) });
+    await pressButton("All 4");
+
+    await pressControl("radio", "D");
+
+    expect(screen.getByRole("radio", { name: "D" })).toBeChecked();
+  });
+
+  test("the material's last note fills the field on a tap", async () => {
+    await renderApp({ url: "/session", tables: buildLog([{ note: "Unit 4" }]) });
+
+    await pressButton("Last time: Unit 4");
+
+    expect(screen.getByLabelText("What you studied")).toHaveDisplayValue("Unit 4");
+  });
+});
+
+describe("saving and closing", () => {
+  test("a double tap on Save saves once", async () => {
+    const { listSessions } = await openNewForm();
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    await pressButton("Save");
+
+    expect(listSessions()).toHaveLength(1);
+  });
+
+  test("a failed write shows a message and keeps the form", async () => {
+    const { storage } = await openNewForm();
+    await typeText("What you studied", "Unit 4");
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    storage.failAfterWrites(0);
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Couldn’t save")).toBeOnTheScreen();
+    expect(screen.getByLabelText("What you studied")).toHaveDisplayValue("Unit 4");
+  });
+
+  test("an unchanged form closes without a question", async () => {
+    await openNewForm();
+
+    await pressButton("Close");
+
+    expect(screen).toHavePathname("/");
+  });
+
+  test("Keep editing leaves a changed form as it was", async () => {
+    await openNewForm();
+    await typeText("What you studied", "Unit 4");
+    await pressButton("Close");
+
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("What you studied")).toHaveDisplayValue("Unit 4");
+  });
+
+  test("Discard closes a changed form", async () => {
+    await openNewForm();
+    await typeText("What you studied", "Unit 4");
+    await pressButton("Close");
+
+    await pressButton("Discard");
+
+    expect(screen).toHavePathname("/");
+  });
+});
+
+describe("editing", () => {
+  async function openEditForm(studyDate) {
+    const tables = buildLog([{ studyDate }]);
+    const [session] = listLiveRecords(tables.studySession);
+    return renderApp({ url: `/session?id=${session.id}`, tables });
+  }
+
+  test("lists the five reviews with their states", async () => {
+    await openEditForm("2027-01-08");
+
+    expect(screen.getAllByText("Due")).toHaveLength(1);
+    expect(screen.getAllByText("Upcoming")).toHaveLength(4);
+  });
+
+  test("saves a session that a flight has left dated tomorrow", async () => {
+    const { getStoredState } = await openEditForm("2027-01-10");
+    await typeText("What you studied", "Edited in Vancouver");
+
+    await pressButton("Save");
+
+    expect(listLiveRecords(getStoredState().tables.studySession)).toMatchObject([
+      { studyDate: "2027-01-10", note: "Edited in Vancouver" },
+    ]);
+  });
+
+  test("Delete removes the session and keeps its coins", async () => {
+    await openEditForm("2027-01-08");
+    await pressButton("Delete session");
+
+    await pressButton("Delete");
+
+    expect(screen.getByText("No reviews due. Log your first study to start.")).toBeVisible();
+    expect(screen.getByRole("button", { name: "Balance: 10 coins" })).toBeVisible();
+  });
+
+  test("a link to a missing session says so", async () => {
+    await renderApp({ url: "/session?id=missing" });
+
+    expect(screen.getByText("There is nothing here")).toBeVisible();
+  });
+});

@@ -1,0 +1,30 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus, DeviceEventEmitter } from "react-native";
+
+/** Runs the timers and promises that are due within `durationMs`. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(
+  role: "button" | "link" | "radio" | "switch",
+  name: string | RegExp,
+) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl("button", name);
+}
+
+export async function typeText(inputLabel: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(inputLabel), text);
+  await advanceTime(0);
+}
+
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  act(() => DeviceEventEmitter.emit("appStateChange", state));
+  await advanceTime(0);
+}

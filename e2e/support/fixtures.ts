@@ -1,0 +1,38 @@
+import {
+  type BrowserContext,
+  type ConsoleMessage,
+  expect,
+  type Page,
+  test as baseTest,
+} from "@playwright/test";
+
+import { Device } from "./device";
+
+/** Chromium's own reports of a failed request, which the offline and refusal flows cause. */
+const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+function isAppProblem(message: ConsoleMessage) {
+  return (
+    ["error", "warning"].includes(message.type()) && !NETWORK_MESSAGE_PATTERN.test(message.text())
+  );
+}
+
+/** Provides a device, and fails the test if its app logs an error or a warning. */
+async function provideDevice(page: Page, provide: (device: Device) => Promise<void>) {
+  const problems: string[] = [];
+  page.on("pageerror", (error) => problems.push(error.message));
+  page.on("console", (message) => isAppProblem(message) && problems.push(message.text()));
+  await provide(new Device(page));
+  expect(problems).toEqual([]);
+}
+
+export const test = baseTest.extend<{ device: Device; secondDevice: Device }>({
+  device: ({ page }, provide) => provideDevice(page, provide),
+  secondDevice: async ({ browser }, provide) => {
+    const context: BrowserContext = await browser.newContext();
+    await provideDevice(await context.newPage(), provide);
+    await context.close();
+  },
+});
+
+export { expect };
