@@ -19,7 +19,7 @@ export type CefrLevel = (typeof CEFR_LEVELS_DESCENDING)[number];
 /** What makes scores comparable. Only TOEFL iBT has a scale, and only "other" has a name. */
 export type TestIdentity = Pick<ScoreRecord, "testType" | "scoreScale" | "customName">;
 
-type ScaledTest = Pick<TestIdentity, "testType" | "scoreScale">;
+export type ScaledTest = Pick<TestIdentity, "testType" | "scoreScale">;
 
 export interface ScoreRange extends NumberRange {
   readonly step: number;
