@@ -8,7 +8,7 @@ import { Text } from "~/components/ui/text";
 import { useSyncStatus } from "~/hooks/use-client";
 
 /** Goes between a screen's header and its scrolling content. */
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useSyncStatus((status) => status.isOffline);
   if (!isOffline) return null;
@@ -20,7 +20,7 @@ export function OfflineBanner(): ReactElement | null {
     >
       <Icon icon={CloudOff} size={16} color="coin" />
       <Text variant="caption" weight="semibold" color="coin" className="shrink">
-        {t("shell.offline")}
+        {message ?? t("shell.offline")}
       </Text>
     </View>
   );

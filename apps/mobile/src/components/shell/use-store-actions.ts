@@ -1,5 +1,5 @@
 import type { Action } from "@fukuro/core/actions";
-import type { DeviceState } from "@fukuro/core/store";
+import type { DeviceState, Notice } from "@fukuro/core/store";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +16,7 @@ interface StoreActions {
     deviceStatePatch?: Partial<DeviceState>,
   ) => CommitOutcome<Result>;
   updateDeviceState: (patch: Partial<DeviceState>) => CommitOutcome<void>;
+  dismissNotice: (notice: Notice) => CommitOutcome<void>;
 }
 
 /** The store's write functions for event handlers. A failed write shows a toast and changes nothing. */
@@ -42,6 +43,7 @@ export function useStoreActions(): StoreActions {
     return {
       dispatch: (action, input, patch) => tryCommit(() => store.dispatch(action, input, patch)),
       updateDeviceState: (patch) => tryCommit(() => store.updateDeviceState(patch)),
+      dismissNotice: (notice) => tryCommit(() => store.dismissNotice(notice)),
     };
   }, [store, t]);
 }

@@ -7,9 +7,8 @@ import { View } from "react-native";
 import type { Tone } from "~/styles/tokens";
 
 import { Button } from "./button";
-import { IconTile } from "./icon-tile";
-import { Sheet, useSheet } from "./sheet";
-import { Text } from "./text";
+import { MessageSheet } from "./message-sheet";
+import { useSheet } from "./sheet";
 
 interface ConfirmSheetProps {
   title: string;
@@ -41,14 +40,7 @@ export function ConfirmSheet({
   const sheet = useSheet(onDismiss);
 
   return (
-    <Sheet controller={sheet} title={title} isTitleHidden>
-      <IconTile icon={icon} tone={tone} />
-      <View className="gap-2">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="foregroundMuted">{message}</Text>
-      </View>
+    <MessageSheet controller={sheet} icon={icon} tone={tone} title={title} message={message}>
       {children}
       <View className="gap-2">
         <Button
@@ -62,6 +54,6 @@ export function ConfirmSheet({
           onPress={() => sheet.close()}
         />
       </View>
-    </Sheet>
+    </MessageSheet>
   );
 }

@@ -11,6 +11,7 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "~/hooks/use-back-button";
+import { useTrackOpenSheet } from "~/hooks/use-open-sheets";
 
 import { Text } from "./text";
 import { dismissToast } from "./toast";
@@ -69,6 +70,7 @@ export function Sheet({
     modalRef.current?.present();
   }, [modalRef]);
   useBackButton(close);
+  useTrackOpenSheet();
 
   return (
     <BottomSheetModal
