@@ -12,7 +12,7 @@ import { MonthCalendar } from "./month-calendar";
 
 interface DatePickerSheetProps {
   title: string;
-  value: LocalDate;
+  value: LocalDate | null;
   selectableRange: DateRange;
   onChange: (date: LocalDate) => void;
   onDismiss: () => void;
@@ -28,7 +28,7 @@ export function DatePickerSheet({
   const { formatLongDate } = useFormatters();
   const today = useToday();
   const sheet = useSheet(onDismiss);
-  const [month, setMonth] = useState(getYearMonth(value));
+  const [month, setMonth] = useState(getYearMonth(value ?? today));
 
   function renderDay(date: LocalDate): ReactElement {
     const isSelected = date === value;

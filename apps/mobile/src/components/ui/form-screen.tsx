@@ -1,4 +1,4 @@
-import { router, useNavigation } from "expo-router";
+import { type Href, router, useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import X from "lucide-react-native/icons/x";
 import {
@@ -43,6 +43,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Returns whether the output was saved. The form stays open if it was not. */
   onSave: (output: Output) => boolean;
+  /** The screen to show after a save, if it is not simply the one under the form. */
+  getSavedHref?: (output: Output) => Href;
   /** An `IconButton` beside the close button. */
   headerAction?: ReactNode;
   children: ReactNode;
@@ -53,6 +55,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   title,
   form,
   onSave,
+  getSavedHref,
   headerAction,
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
@@ -69,16 +72,17 @@ export function FormScreen<Values extends FieldValues, Output>({
     else setBlockedAction(data.action);
   });
 
-  function finishForm(commit: () => boolean): void {
+  function finishForm(commit: () => boolean, href?: Href): void {
     Keyboard.dismiss();
     if (isFinishedRef.current || !commit()) return;
     isFinishedRef.current = true;
     playSuccessHaptic();
-    router.back();
+    if (href) router.dismissTo(href);
+    else router.back();
   }
 
   function submitForm(): void {
-    void form.handleSubmit((output) => finishForm(() => onSave(output)))();
+    void form.handleSubmit((output) => finishForm(() => onSave(output), getSavedHref?.(output)))();
   }
 
   return (
