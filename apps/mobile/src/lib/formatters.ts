@@ -7,7 +7,7 @@ import {
 } from "@fukuro/core/dates";
 import type { i18n } from "i18next";
 
-const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_HOUR = 60;
 
 /** Each example is English. A date also shows its year when that is not the current one. */
 export interface Formatters {
@@ -29,6 +29,8 @@ export interface Formatters {
   formatDayLabel: (date: LocalDate) => string;
   /** "Today", "Yesterday" or "3 days ago" */
   formatDaysAgo: (date: LocalDate) => string;
+  /** "Thu" */
+  formatShortWeekday: (date: LocalDate) => string;
   /** "T" */
   formatWeekdayInitial: (date: LocalDate) => string;
   /** "Jan" */
@@ -86,6 +88,7 @@ export function createFormatters({ t, language }: i18n, today: LocalDate): Forma
     formatMonthDay,
     formatFullDate,
     formatDayLabel,
+    formatShortWeekday,
     formatWeekdayInitial: createDateFormatter({ weekday: "narrow" }),
     formatNumber: (value) => numberFormatter.format(value),
     formatMonth: (month) => formatShortMonth(`${month}-01`),

@@ -16,6 +16,7 @@ export const TYPE_SCALE = {
   display: { fontSize: 64, lineHeight: 72 },
   hero: { fontSize: 44, lineHeight: 48 },
   title: { fontSize: 28, lineHeight: 34 },
+  figure: { fontSize: 24, lineHeight: 30 },
   heading: { fontSize: 20, lineHeight: 26 },
   body: { fontSize: 16, lineHeight: 22 },
   secondary: { fontSize: 14, lineHeight: 20 },

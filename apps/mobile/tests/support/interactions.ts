@@ -18,6 +18,15 @@ export async function pressButton(name: string | RegExp) {
   await pressControl("button", name);
 }
 
+/** On iOS the segments are drawn natively, so the test sends the control's own event. */
+export async function selectSegment(label: string) {
+  const [control] = screen.UNSAFE_root.findAll((node) => node.props.values?.includes(label));
+  fireEvent(control, "change", {
+    nativeEvent: { selectedSegmentIndex: control.props.values.indexOf(label) },
+  });
+  await advanceTime(0);
+}
+
 export async function typeText(inputLabel: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(inputLabel), text);
   await advanceTime(0);

@@ -14,7 +14,7 @@ import { useValidationMessage } from "~/hooks/use-validation-message";
 
 import { DatePickerSheet } from "./date-picker-sheet";
 
-const EARLIEST_DATE = "1980-01-01";
+export const EARLIEST_DATE = "1980-01-01";
 
 /** Picks today, yesterday or an earlier date. */
 export function PastDateField<Values extends FieldValues, Output>({

@@ -11,6 +11,7 @@ const getTextClassName = cva("font-sans", {
       display: "text-display tracking-[-1.5px]",
       hero: "text-hero tracking-[-1px]",
       title: "text-title tracking-[-0.5px]",
+      figure: "text-figure tracking-[-0.5px]",
       heading: "text-heading tracking-[-0.3px]",
       // Nested in a figure. It has no line height, which on a phone would replace the figure's.
       unit: "text-[20px] tracking-[0px]",
@@ -36,6 +37,7 @@ const VARIANT_DEFAULTS: Record<TextVariant, { weight: TextWeight; maxScale: numb
   display: { weight: "bold", maxScale: 1 },
   hero: { weight: "bold", maxScale: 1.2 },
   title: { weight: "bold", maxScale: 1.4 },
+  figure: { weight: "bold", maxScale: 1.5 },
   heading: { weight: "semibold", maxScale: 1.6 },
   unit: { weight: "semibold", maxScale: 1.2 },
   body: { weight: "regular", maxScale: 2 },
