@@ -13,6 +13,8 @@ export const MINUTES_PER_HOUR = 60;
 export interface Formatters {
   /** "5,985" */
   formatNumber: (value: number) => string;
+  /** "+60", "−1,200" or "±0" */
+  formatSignedNumber: (value: number) => string;
   /** "1 h 20 min" */
   formatDuration: (totalMinutes: number) => string;
   /** "Jan 21" */
@@ -93,6 +95,10 @@ export function createFormatters({ t, language }: i18n, today: LocalDate): Forma
     formatNumber: (value) => numberFormatter.format(value),
     formatMonth: (month) => formatShortMonth(`${month}-01`),
     formatYearMonth: (month) => formatLongMonth(`${month}-01`),
+    formatSignedNumber(value) {
+      if (value === 0) return "±0";
+      return `${value > 0 ? "+" : "−"}${numberFormatter.format(Math.abs(value))}`;
+    },
     formatDuration(totalMinutes) {
       const hours = numberFormatter.format(Math.floor(totalMinutes / MINUTES_PER_HOUR));
       const minutes = totalMinutes % MINUTES_PER_HOUR;
