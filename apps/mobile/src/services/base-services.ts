@@ -9,7 +9,8 @@ import type { Services } from "./types";
 /** Creates the services for which development needs no fake. */
 export function createBaseServices(apiUrl: string): Omit<Services, "push" | "tokenStore"> {
   return {
-    storage: createMMKV({ id: "fukuro" }),
+    // By default, MMKV discards its whole file after a checksum error, as after a power loss.
+    storage: createMMKV({ id: "fukuro", recoveryStrategy: "recover-on-error" }),
     api: createApiClient({ baseUrl: apiUrl }),
     openSocket: (url, protocols) => new WebSocket(url, protocols),
     connectivity: createConnectivity(),
