@@ -10,10 +10,14 @@ import { Device } from "./device";
 
 /** Chromium's own reports of a failed request, which the offline and refusal flows cause. */
 const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+/** The segmented control asks for the native animation driver, which only a phone has. */
+const NATIVE_DRIVER_MESSAGE = "Animated: `useNativeDriver` is not supported";
 
 function isAppProblem(message: ConsoleMessage) {
   return (
-    ["error", "warning"].includes(message.type()) && !NETWORK_MESSAGE_PATTERN.test(message.text())
+    ["error", "warning"].includes(message.type()) &&
+    !NETWORK_MESSAGE_PATTERN.test(message.text()) &&
+    !message.text().startsWith(NATIVE_DRIVER_MESSAGE)
   );
 }
 
