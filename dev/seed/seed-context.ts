@@ -4,7 +4,7 @@ import {
   countDaysBetween,
   getLocalDate,
   getNextMidnight,
-  MS_PER_MINUTE,
+  MS_PER_HOUR,
 } from "@fukuro/core/dates";
 import type { LocalDate } from "@fukuro/core/dates";
 import type { DeviceLocale } from "@fukuro/core/records";
@@ -28,8 +28,6 @@ export interface SeedContext extends SeedOptions {
   /** The context of an action on `date`. A higher `sequenceIndex` is later on that date. */
   readonly getActionContext: (date: LocalDate, sequenceIndex?: number) => ActionContext;
 }
-
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 export function createSeedContext(options: SeedOptions): SeedContext {
   const { today, timeZone, language, hasLongestText } = options;

@@ -29,6 +29,19 @@ describe("saveMaterial", () => {
 
     expect(result).toMatchObject({ ...unchanged, name: "Talks", type: "video" });
   });
+
+  it("archives a material along with its new name", () => {
+    const before = buildTables({ material: [buildMaterial()] });
+
+    const { result } = runAction(before, saveMaterial, {
+      id,
+      name: "Talks",
+      type: "video",
+      archived: true,
+    });
+
+    expect(result).toMatchObject({ name: "Talks", archived: true });
+  });
 });
 
 describe("setMaterialArchived", () => {

@@ -6,6 +6,8 @@ import type { Action } from "./types";
 export interface SaveMaterialInput extends MaterialInput {
   /** The material to edit. Omit it to create one. */
   readonly id?: string;
+  /** Omit it to keep the stored value. */
+  readonly archived?: boolean;
 }
 
 export const saveMaterial: Action<SaveMaterialInput, Material> = (
@@ -19,7 +21,7 @@ export const saveMaterial: Action<SaveMaterialInput, Material> = (
     id,
     name: input.name,
     type: input.type,
-    archived: previous?.archived ?? false,
+    archived: input.archived ?? previous?.archived ?? false,
     createdAt: previous?.createdAt ?? new Date(now).toISOString(),
   };
   const change = createUpsert(tables, "material", material, now);

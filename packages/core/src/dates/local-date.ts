@@ -8,7 +8,8 @@ export interface DateRange {
 }
 
 export const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** Whether `text` is `YYYY-MM-DD` and names a day that exists. */
 export function isLocalDate(text: string): boolean {

@@ -1,5 +1,11 @@
 import { buildMaterial, buildSession, buildTables, DELETED } from "../tests";
-import { selectActiveMaterials, selectMaterialSummaries, selectRecentMaterials } from "./selectors";
+import {
+  selectActiveMaterials,
+  selectMaterialSummaries,
+  selectMaterialSummaryOrDefault,
+  selectRecentMaterials,
+  selectStudiedMaterials,
+} from "./selectors";
 
 describe("selectMaterialSummaries", () => {
   it("totals each material's live sessions, the most studied first", () => {
@@ -61,6 +67,35 @@ describe("the materials on offer", () => {
     const ids = selectRecentMaterials(tables).map(({ material }) => material.id);
 
     expect(ids).toEqual(["later", "earlier"]);
+  });
+
+  it.each([
+    ["unused", "unused"],
+    ["unknown", "later"],
+    [null, "later"],
+  ])("resolve the id %s to the material %s", (id, expectedId) => {
+    expect(selectMaterialSummaryOrDefault(tables, id)?.material.id).toBe(expectedId);
+  });
+});
+
+describe("selectStudiedMaterials", () => {
+  it("omits a material without a session", () => {
+    expect(selectStudiedMaterials(buildTables({ material: [buildMaterial()] }))).toEqual([]);
+  });
+
+  it("lists an archived material after a less studied active one", () => {
+    const tables = buildTables({
+      material: [
+        buildMaterial({ id: "archived", archived: true }),
+        buildMaterial({ id: "active" }),
+      ],
+      studySession: [
+        buildSession({ materialId: "archived", minutes: 600 }),
+        buildSession({ materialId: "active", minutes: 5 }),
+      ],
+    });
+
+    expect(selectStudiedMaterials(tables)).toMatchObject([{ id: "active" }, { id: "archived" }]);
   });
 });
 

@@ -42,6 +42,20 @@ export function selectMaterialSummary(tables: Tables, id: string): MaterialSumma
   return selectMaterialSummaries(tables).find(({ material }) => material.id === id);
 }
 
+/** The summary for `id`, or that of the first active material if `id` is null or unknown. */
+export function selectMaterialSummaryOrDefault(
+  tables: Tables,
+  id: string | null,
+): MaterialSummary | undefined {
+  const defaultId = selectActiveMaterials(tables)[0]?.id ?? "";
+  return selectMaterialSummary(tables, id ?? defaultId) ?? selectMaterialSummary(tables, defaultId);
+}
+
+/** The materials that have a session: the most studied first, and the archived ones last. */
+export function selectStudiedMaterials(tables: Tables): readonly Material[] {
+  return listStudiedMaterials(selectMaterialSummaries(tables));
+}
+
 /** The materials that a picker offers: the last studied first, then the unused ones. */
 export function selectActiveMaterials(tables: Tables): readonly Material[] {
   return listActiveMaterials(selectMaterialSummaries(tables));
@@ -88,6 +102,13 @@ const summarizeMaterials = memoize(
         (left, right) =>
           right.totalMinutes - left.totalMinutes || compareMaterials(left.material, right.material),
       ),
+);
+
+const listStudiedMaterials = memoize((summaries: readonly MaterialSummary[]): Material[] =>
+  summaries
+    .filter(({ sessionCount }) => sessionCount > 0)
+    .map(({ material }) => material)
+    .sort((left, right) => Number(left.archived) - Number(right.archived)),
 );
 
 const listActiveMaterials = memoize((summaries: readonly MaterialSummary[]): Material[] => {

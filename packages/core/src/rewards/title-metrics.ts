@@ -1,4 +1,4 @@
-import { selectMaterialSummaries } from "../materials";
+import { selectStudiedMaterials } from "../materials";
 import { selectBestStreak, selectStudyGapCount } from "../progress";
 import { listLiveRecords, memoize, sumBy } from "../records";
 import type { Partition, ReviewTask, Tables } from "../records";
@@ -16,12 +16,8 @@ export function selectTitleMetric(tables: Tables, metric: TitleMetric): number {
       return selectBestStreak(tables)?.dayCount ?? 0;
     case "completedReviewCount":
       return sumBy(Object.values(tables.reviewTask), countDoneTasks);
-    case "studiedMaterialTypeCount": {
-      const studied = selectMaterialSummaries(tables).filter(
-        ({ sessionCount }) => sessionCount > 0,
-      );
-      return new Set(studied.map(({ material }) => material.type)).size;
-    }
+    case "studiedMaterialTypeCount":
+      return new Set(selectStudiedMaterials(tables).map(({ type }) => type)).size;
     case "scoreCount":
       return listLiveRecords(tables.scoreRecord).length;
     case "personalBestCount":

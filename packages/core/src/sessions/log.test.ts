@@ -57,6 +57,7 @@ describe("searching the log", () => {
     ["ignores case", "AIRPORT", ["airport"]],
     ["ignores the width of Latin letters", "ｔｏｅｉｃ", ["idioms", "verbs"]],
     ["ignores the width of katakana", "ｼｬﾄﾞｰ", ["airport"]],
+    ["matches katakana with the hiragana that precedes its conversion", "しゃどー", ["airport"]],
     ["needs every word, in the note or the name", "verbs\u3000book", ["verbs"]],
     ["matches a typographic apostrophe", "don't", ["idioms"]],
     ["matches a typographic dash", "401-500", ["verbs"]],

@@ -26,6 +26,9 @@ export interface LogDay {
 /** Each keystroke is a new query, and a result can be as large as the log. */
 const FILTER_CACHE_SIZE = 4;
 
+/** The distance in code points from a hiragana character to the same one in katakana. */
+const KATAKANA_OFFSET = 0x60;
+
 /**
  * The log, newest day first. `materialId` limits it to one material, and `query` to the sessions
  * whose note and material name contain all of its words. Day totals count the listed sessions.
@@ -37,7 +40,7 @@ export function selectLogDays(
 ): readonly LogDay[] {
   const days = buildLogDays(tables.studySession, selectMaterialsById(tables));
   const materialDays = materialId === null ? days : filterByMaterial(days, materialId);
-  const foldedQuery = foldText(query).trim();
+  const foldedQuery = foldSearchText(query).trim();
   return foldedQuery === "" ? materialDays : filterByQuery(materialDays, foldedQuery);
 }
 
@@ -74,13 +77,20 @@ const filterByQuery = memoize((days: readonly LogDay[], foldedQuery: string): Lo
   });
 }, FILTER_CACHE_SIZE);
 
+/** A Japanese keyboard composes in hiragana, so katakana must match it before the conversion. */
+function foldSearchText(text: string): string {
+  return foldText(text).replace(/[ァ-ヶ]/g, (katakana) =>
+    String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+}
+
 // Folding costs more than matching, so a folded text is kept for as long as its record.
 const foldedTextsByRecord = new WeakMap<StudySession | Material, string>();
 
 function getFoldedText(record: StudySession | Material, text: string): string {
   let foldedText = foldedTextsByRecord.get(record);
   if (foldedText === undefined) {
-    foldedText = foldText(text);
+    foldedText = foldSearchText(text);
     foldedTextsByRecord.set(record, foldedText);
   }
   return foldedText;

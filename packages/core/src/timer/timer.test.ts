@@ -1,4 +1,12 @@
-import { getElapsedMs, getTimerMinutes, pauseTimer, resumeTimer, startTimer } from "./timer";
+import {
+  formatElapsedTime,
+  getElapsedMs,
+  getNextTickDelayMs,
+  getTimerMinutes,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+} from "./timer";
 
 const START_MS = Date.parse("2027-01-09T23:50:00+09:00");
 const running = startTimer("book", START_MS, "2027-01-09");
@@ -39,6 +47,10 @@ describe("the timer", () => {
     expect(getElapsedMs(running, START_MS - 3_600_000)).toBe(0);
   });
 
+  it("ticks at the next whole second of the elapsed time", () => {
+    expect(getNextTickDelayMs(running, START_MS + 5300)).toBe(700);
+  });
+
   it.each([
     [0, 1],
     [89_000, 1],
@@ -46,5 +58,17 @@ describe("the timer", () => {
     [43_200_000, 720],
   ])("turns %i ms into %i minutes", (elapsedMs, expected) => {
     expect(getTimerMinutes(running, START_MS + elapsedMs)).toBe(expected);
+  });
+});
+
+describe("formatElapsedTime", () => {
+  it.each([
+    [999, "00:00"],
+    [728_000, "12:08"],
+    [3_599_999, "59:59"],
+    [3_600_000, "1:00:00"],
+    [90_128_000, "25:02:08"],
+  ])("formats %i ms as %s", (elapsedMs, expected) => {
+    expect(formatElapsedTime(elapsedMs)).toBe(expected);
   });
 });

@@ -1,4 +1,6 @@
-import { MS_PER_MINUTE, type LocalDate } from "../dates";
+import { MS_PER_HOUR, MS_PER_MINUTE, type LocalDate } from "../dates";
+
+const MS_PER_SECOND = 1000;
 
 /** Holds timestamps and no ticks, so it stays correct while the app is suspended or closed. */
 export interface TimerState {
@@ -38,4 +40,20 @@ export function getElapsedMs({ accumulatedMs, runningSince }: TimerState, now: n
  */
 export function getTimerMinutes(timer: TimerState, now: number): number {
   return Math.max(1, Math.round(getElapsedMs(timer, now) / MS_PER_MINUTE));
+}
+
+/** The time until the displayed second changes. A fixed interval would drift and skip one. */
+export function getNextTickDelayMs(timer: TimerState, now: number): number {
+  return MS_PER_SECOND - (getElapsedMs(timer, now) % MS_PER_SECOND);
+}
+
+/** "02:08", or "1:02:08" from one hour on. */
+export function formatElapsedTime(elapsedMs: number): string {
+  const hours = Math.floor(elapsedMs / MS_PER_HOUR);
+  const minutes = Math.floor((elapsedMs % MS_PER_HOUR) / MS_PER_MINUTE);
+  const seconds = Math.floor((elapsedMs % MS_PER_MINUTE) / MS_PER_SECOND);
+  const minutesAndSeconds = [minutes, seconds]
+    .map((part) => String(part).padStart(2, "0"))
+    .join(":");
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }

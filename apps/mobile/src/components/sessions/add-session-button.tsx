@@ -6,14 +6,15 @@ import { Button } from "~/components/ui/button";
 
 import { openSessionForm } from "./session-route";
 
-export function AddSessionButton(): ReactElement {
+/** `materialId` preselects a material in place of the last studied one. */
+export function AddSessionButton({ materialId }: { materialId?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
       label={t("sessions.add")}
       icon={Plus}
       shape="floating"
-      onPress={() => openSessionForm()}
+      onPress={() => openSessionForm({ materialId })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { isLocalDate, type LocalDate } from "@fukuro/core/dates";
-import { selectActiveMaterials, selectMaterialSummary } from "@fukuro/core/materials";
+import { selectMaterialSummaryOrDefault } from "@fukuro/core/materials";
 import type { Tables } from "@fukuro/core/records";
 import {
   getSessionFormValues,
@@ -20,10 +20,8 @@ export function getInitialSessionValues(
   params: SessionRouteParams,
   today: LocalDate,
 ): SessionFormValues {
-  const { materialId = "", studyDate = "" } = params;
-  const defaultMaterialId = selectActiveMaterials(tables)[0]?.id ?? "";
-  const summary =
-    selectMaterialSummary(tables, materialId) ?? selectMaterialSummary(tables, defaultMaterialId);
+  const { materialId = null, studyDate = "" } = params;
+  const summary = selectMaterialSummaryOrDefault(tables, materialId);
 
   return getSessionFormValues({
     materialId: summary?.material.id ?? NEW_MATERIAL_ID,
