@@ -1,0 +1,55 @@
+import { saveMaterial } from "@fukuro/core/actions";
+import { materialFormSchema } from "@fukuro/core/materials";
+import type { Material } from "@fukuro/core/records";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useStoreActions } from "~/components/shell/use-store-actions";
+import { FormScreen } from "~/components/ui/form-screen";
+import { showToast } from "~/components/ui/toast";
+
+import { ArchiveMaterialCard } from "./archive-material-card";
+import { DeleteMaterialButton } from "./delete-material-button";
+import { MaterialFields } from "./material-fields";
+
+interface MaterialFormProps {
+  /** The material to edit, as it was when the form opened. */
+  material?: Material;
+}
+
+export function MaterialForm({ material }: MaterialFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { dispatch } = useStoreActions();
+  const form = useForm({
+    resolver: zodResolver(materialFormSchema),
+    defaultValues: { name: material?.name ?? "", type: material?.type ?? "textbook" },
+  });
+
+  return (
+    <FormScreen
+      title={material ? t("materials.edit") : t("materials.new")}
+      form={form}
+      onSave={(input) => {
+        const { isSaved } = dispatch(saveMaterial, { ...input, id: material?.id });
+        if (isSaved) showToast({ title: t("materials.saved", { material: input.name }) });
+        return isSaved;
+      }}
+    >
+      <MaterialFields
+        control={form.control}
+        nameField="name"
+        typeField="type"
+        autoFocus={!material}
+      />
+      {material && (
+        <View className="gap-3 pt-2">
+          <ArchiveMaterialCard material={material} handleSubmit={form.handleSubmit} />
+          <DeleteMaterialButton material={material} />
+        </View>
+      )}
+    </FormScreen>
+  );
+}
