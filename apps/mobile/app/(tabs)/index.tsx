@@ -8,6 +8,8 @@ import { DueReviewSections } from "~/components/reviews/due-review-sections";
 import { AddSessionButton } from "~/components/sessions/add-session-button";
 import { OfflineBanner } from "~/components/shell/offline-banner";
 import { useSyncRefreshControl } from "~/components/shell/use-sync-refresh-control";
+import { ActiveTimerCard } from "~/components/timer/active-timer-card";
+import { TimerButton } from "~/components/timer/timer-button";
 import { FloatingButtons } from "~/components/ui/floating-buttons";
 import { Screen, ScreenScrollView } from "~/components/ui/screen";
 
@@ -19,12 +21,14 @@ export default function HomeRoute(): ReactElement {
       <HomeHeader />
       <OfflineBanner />
       <ScreenScrollView bottomEdge="floatingButtons" refreshControl={refreshControl}>
+        <ActiveTimerCard />
         <TodayCard />
         <RecentMaterialChips />
         <DueReviewSections />
         <RestoreLink />
       </ScreenScrollView>
       <FloatingButtons>
+        <TimerButton />
         <AddSessionButton />
       </FloatingButtons>
     </Screen>
