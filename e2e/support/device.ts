@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { API_PORT } from "./environment";
 import { ServerAccount } from "./server-account";
@@ -6,6 +6,9 @@ import type { LaunchOptions } from "../../dev/launch-options";
 
 /** A Thursday. The year is ahead of the server's clock, as `dispatchReminders` requires. */
 const DEFAULT_NOW = "2038-01-21T12:00:00+09:00";
+
+const SWIPE_DISTANCE = 160;
+const SWIPE_STEP = 20;
 
 interface SessionFields {
   newMaterialName?: string;
@@ -64,6 +67,19 @@ export class Device {
   async scrollToEnd() {
     await this.page.mouse.move(10, 300);
     await this.page.mouse.wheel(0, 10_000);
+  }
+
+  /** Drags a finger across `row`, from right to left. Playwright's own touch API can only tap. */
+  async swipeLeft(row: Locator) {
+    const { x, y, width, height } = (await row.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let distance = 0; distance <= SWIPE_DISTANCE; distance += SWIPE_STEP) {
+      await session.send("Input.dispatchTouchEvent", {
+        type: distance === 0 ? "touchStart" : "touchMove",
+        touchPoints: [{ x: x + width - SWIPE_STEP - distance, y: y + height / 2 }],
+      });
+    }
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 
   /** Presses a button of the open sheet, and waits until that sheet has closed. */

@@ -1,0 +1,47 @@
+import type { StudySession } from "@fukuro/core/records";
+import type { LogDay } from "@fukuro/core/sessions";
+import { useMappingHelper } from "@shopify/flash-list";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { openSessionForm } from "~/components/sessions/session-route";
+import { ListCard } from "~/components/ui/list-card";
+import { Section } from "~/components/ui/section";
+import { SwipeRow } from "~/components/ui/swipe-row";
+import { useFormatters } from "~/hooks/use-formatters";
+
+import { SessionRow } from "./session-row";
+
+interface LogDaySectionProps {
+  day: LogDay;
+  onDelete: (session: StudySession) => void;
+}
+
+export function LogDaySection({ day, onDelete }: LogDaySectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayLabel, formatDuration } = useFormatters();
+  // With session ids as keys, a recycled section would remount its rows.
+  const { getMappingKey } = useMappingHelper();
+
+  return (
+    <View className="pb-3">
+      <Section title={formatDayLabel(day.date)} detail={formatDuration(day.totalMinutes)}>
+        <ListCard>
+          {day.entries.map((entry, index) => (
+            <SwipeRow
+              key={getMappingKey(entry.session.id, index)}
+              label={t("common.delete")}
+              icon={Trash}
+              tone="danger"
+              onSwipe={() => onDelete(entry.session)}
+            >
+              <SessionRow entry={entry} onPress={() => openSessionForm({ id: entry.session.id })} />
+            </SwipeRow>
+          ))}
+        </ListCard>
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { test } from "../support/screen-fixtures";
+
+for (const text of ["typical", "longest"] as const) {
+  test(`Log with ${text} text`, async ({ device, captureScreen }) => {
+    await device.launchApp({ sessions: 30, text, path: "/log" });
+    await captureScreen(`log-${text}`);
+
+    await device.scrollToEnd();
+    await captureScreen(`log-end-${text}`);
+  });
+}
+
+test("searching Log", async ({ device, page, t, captureScreen }) => {
+  await device.launchApp({ sessions: 230, path: "/log" });
+  await device.getButton(t("log.search.label")).click();
+  await device.getInput(t("log.search.label")).fill("401");
+  await captureScreen("log-search");
+
+  await page.getByRole("radio").nth(2).click();
+  await captureScreen("log-no-results");
+});
+
+test("an empty Log", async ({ device, context, captureScreen }) => {
+  await device.launchApp({ path: "/log" });
+  await context.setOffline(true);
+  await captureScreen("log-empty-offline");
+});
+
+test("records that the server rejects", async ({ device, page, t, captureScreen }) => {
+  // The server rejects a material without a name, and its session along with it.
+  await page.route("**/sync", (route) =>
+    route.continue({ postData: route.request().postData()?.replace("Podcast", "") }),
+  );
+  await device.launchApp({ path: "/log" });
+  for (const [name, minutes] of [
+    ["TOEIC", "10"],
+    ["Podcast", "30"],
+  ] as const) {
+    await device.getButton(t("sessions.add")).click();
+    await page.getByRole("radio", { name: t("materials.new") }).click();
+    await device.getInput(t("materials.name.label")).fill(name);
+    await device.getInput(t("sessions.minutes")).fill(minutes);
+    await device.getButton(t("common.save")).click();
+    await device.closeSheetWith(t("common.continue"));
+  }
+  await device.getText(t("common.notBackedUp")).first().waitFor();
+  await captureScreen("log-not-backed-up");
+
+  await device.getButton(t("materials.title")).click();
+  await captureScreen("materials-not-backed-up");
+});
