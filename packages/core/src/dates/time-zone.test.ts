@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { addDays } from "./local-date";
-import { getLocalDate, getNextMidnight, isSupportedTimeZone } from "./time-zone";
+import { getLocalDate, getLocalTime, getNextMidnight, isSupportedTimeZone } from "./time-zone";
 import { PROPERTY_OPTIONS } from "../tests/properties";
 
 afterEach(() => jest.restoreAllMocks());
@@ -60,5 +60,14 @@ describe("isSupportedTimeZone", () => {
     ["Mars/Olympus_Mons", false],
   ])("reports %s as %s", (timeZone, expected) => {
     expect(isSupportedTimeZone(timeZone)).toBe(expected);
+  });
+});
+
+describe("getLocalTime", () => {
+  it.each([
+    ["Asia/Tokyo", "00:05"],
+    ["Asia/Kolkata", "20:35"],
+  ])("gives the 24-hour time in %s", (timeZone, expected) => {
+    expect(getLocalTime(Date.parse("2027-01-09T15:05:00Z"), timeZone)).toBe(expected);
   });
 });

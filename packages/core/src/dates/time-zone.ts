@@ -3,20 +3,21 @@ import { MS_PER_MINUTE, type LocalDate } from "./local-date";
 /** Every UTC offset in use is a multiple of 15 minutes. */
 const OFFSET_STEP_MS = 15 * MS_PER_MINUTE;
 
+const FORMAT_OPTIONS = {
+  date: { year: "numeric", month: "2-digit", day: "2-digit" },
+  time: { hour: "2-digit", minute: "2-digit", hourCycle: "h23" },
+} as const;
+
 // Constructing a formatter costs far more than using one.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 /** `en-US` gives Gregorian dates in ASCII digits, whatever the device's calendar and locale. */
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
+function getFormatter(format: keyof typeof FORMAT_OPTIONS, timeZone: string): Intl.DateTimeFormat {
+  const cacheKey = `${format}:${timeZone}`;
+  let formatter = formatterCache.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-    });
-    formattersByTimeZone.set(timeZone, formatter);
+    formatter = new Intl.DateTimeFormat("en-US", { ...FORMAT_OPTIONS[format], timeZone });
+    formatterCache.set(cacheKey, formatter);
   }
   return formatter;
 }
@@ -24,7 +25,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 /** False for a name that the operating system lacks, such as one synced from a newer phone. */
 export function isSupportedTimeZone(timeZone: string): boolean {
   try {
-    getFormatter(timeZone);
+    getFormatter("date", timeZone);
     return true;
   } catch {
     return false;
@@ -33,8 +34,13 @@ export function isSupportedTimeZone(timeZone: string): boolean {
 
 /** The date in `timeZone` at `epochMs`. Throws a RangeError for an unsupported `timeZone`. */
 export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
-  const [month, day, year] = getFormatter(timeZone).format(epochMs).split("/");
+  const [month, day, year] = getFormatter("date", timeZone).format(epochMs).split("/");
   return `${year}-${month}-${day}`;
+}
+
+/** The `HH:mm` time in `timeZone` at `epochMs`. */
+export function getLocalTime(epochMs: number, timeZone: string): string {
+  return getFormatter("time", timeZone).format(epochMs);
 }
 
 /**

@@ -15,10 +15,13 @@ export const emailFormSchema = z.object({
 });
 
 /** A code may be typed or pasted in groups, as `012 345` or `012-345`. */
+export function normalizeCode(text: string): string {
+  return normalizeTypedText(text).replace(/[\s-]/g, "");
+}
+
 export const codeFormSchema = z.object({
-  code: createField(
-    (text) => normalizeTypedText(text).replace(/[\s-]/g, ""),
-    (code) => (code.length === CODE_LENGTH && /^\d+$/.test(code) ? null : "codeInvalid"),
+  code: createField(normalizeCode, (code) =>
+    code.length === CODE_LENGTH && /^\d+$/.test(code) ? null : "codeInvalid",
   ),
 });
 

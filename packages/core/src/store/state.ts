@@ -12,8 +12,8 @@ export interface DeviceState {
   readonly appearance: Appearance;
   readonly timer: TimerState | null;
   readonly hasRequestedPushPermission: boolean;
-  /** The device zone for which the user chose to keep the account's zone. */
-  readonly dismissedTimeZone: string | null;
+  /** The latest device zone that matched the account's, or that the user was asked about. */
+  readonly acknowledgedTimeZone: string | null;
   readonly goalCelebratedOn: LocalDate | null;
   readonly hasDismissedEmailSuggestion: boolean;
   readonly uncelebratedTitleIds: readonly TitleId[];
@@ -77,7 +77,7 @@ export function createInitialState(locale: DeviceLocale): StoreState {
       appearance: "system",
       timer: null,
       hasRequestedPushPermission: false,
-      dismissedTimeZone: null,
+      acknowledgedTimeZone: null,
       goalCelebratedOn: null,
       hasDismissedEmailSuggestion: false,
       uncelebratedTitleIds: [],
