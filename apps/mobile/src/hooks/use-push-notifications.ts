@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect } from "react";
+
+import { openHome } from "~/lib/navigation";
 
 import { useClient, useSyncStatus } from "./use-client";
 import { useIsForeground } from "./use-is-foreground";
+import { usePushPermission } from "./use-push-permission";
 import { useServices } from "./use-services";
 
 const REGISTRATION_RETRY_COUNT = 5;
@@ -14,18 +16,21 @@ export function usePushNotifications(): void {
   const { store, account } = useClient();
   const isForeground = useIsForeground();
   const isOffline = useSyncStatus((status) => status.isOffline);
+  const { data: permission, refetch: refetchPermission } = usePushPermission();
 
   async function getPushToken(): Promise<string | null> {
+    // Android reports `denied` before the first request too, so only this flag marks a refusal.
     if (!store.getState().deviceState.hasRequestedPushPermission) {
       store.updateDeviceState({ hasRequestedPushPermission: true });
       return push.register();
     }
-    return (await push.getPermission()) === "granted" ? push.register() : null;
+    return (await push.getPermission()) === "denied" ? null : push.register();
   }
 
   const { mutate: refreshPushToken } = useMutation({
     mutationFn: getPushToken,
     onSuccess: (pushToken) => account.setPushToken(pushToken),
+    onSettled: () => refetchPermission(),
     retry: REGISTRATION_RETRY_COUNT,
   });
 
@@ -34,6 +39,11 @@ export function usePushNotifications(): void {
     if (isForeground) refreshPushToken();
   }, [isForeground, isOffline, refreshPushToken]);
 
-  useEffect(() => push.subscribeToToken(account.setPushToken), [push, account]);
-  useEffect(() => push.subscribeToTap(() => router.dismissTo("/")), [push]);
+  // An account has one token, so a device without permission must not replace another's.
+  useEffect(() => {
+    if (permission !== "granted") return;
+    return push.subscribeToToken(account.setPushToken);
+  }, [push, account, permission]);
+
+  useEffect(() => push.subscribeToTap(openHome), [push]);
 }

@@ -13,6 +13,7 @@ export interface PushService {
   getPermission(): Promise<PushPermission>;
   /** Opens the device's settings, where a denied permission can be granted. */
   openSettings(): Promise<void>;
+  /** Android issues tokens whether or not permission is granted. */
   subscribeToToken(listener: (token: string) => void): () => void;
   /** Calls `listener` for each tap on a reminder, including the one that launched the app. */
   subscribeToTap(listener: () => void): () => void;
