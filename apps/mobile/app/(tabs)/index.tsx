@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { EmailSuggestionCard } from "~/components/account/email-suggestion-card";
 import { HomeHeader } from "~/components/home/home-header";
 import { RecentMaterialChips } from "~/components/home/recent-material-chips";
 import { RestoreLink } from "~/components/home/restore-link";
@@ -25,6 +26,7 @@ export default function HomeRoute(): ReactElement {
         <TodayCard />
         <RecentMaterialChips />
         <DueReviewSections />
+        <EmailSuggestionCard />
         <RestoreLink />
       </ScreenScrollView>
       <FloatingButtons>

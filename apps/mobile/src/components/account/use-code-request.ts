@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useClient } from "~/hooks/use-client";
+import { useRequestErrorMessage } from "~/hooks/use-request-error-message";
+import { useServices } from "~/hooks/use-services";
+
+/** The server refuses another code for this long. */
+const RESEND_COOLDOWN_MS = 30_000;
+
+/** What the user proves an address for. */
+export type CodePurpose = "register" | "change" | "restore";
+
+export interface SentCode {
+  email: string;
+  /** Epoch milliseconds. */
+  resendAllowedAt: number;
+}
+
+export interface CodeRequest {
+  /** The latest code that was sent. A later request that fails leaves it valid. */
+  sentCode: SentCode | null;
+  isPending: boolean;
+  errorMessage: string | undefined;
+  sendCode: (email: string, onSent: () => void) => void;
+}
+
+export function useCodeRequest(): CodeRequest {
+  const { account } = useClient();
+  const { clock } = useServices();
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: account.requestCode,
+    onSuccess: (_, email) =>
+      setSentCode({ email, resendAllowedAt: clock.now() + RESEND_COOLDOWN_MS }),
+  });
+
+  function sendCode(email: string, onSent: () => void): void {
+    if (isPending) return;
+    const hasRecentCode = sentCode?.email === email && clock.now() < sentCode.resendAllowedAt;
+    if (hasRecentCode) {
+      reset();
+      onSent();
+    } else {
+      mutate(email, { onSuccess: onSent });
+    }
+  }
+
+  return { sentCode, isPending, errorMessage: useRequestErrorMessage(error), sendCode };
+}

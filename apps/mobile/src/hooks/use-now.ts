@@ -1,0 +1,16 @@
+import { useEffect, useState } from "react";
+
+import { useServices } from "./use-services";
+
+/** Returns the time in epoch milliseconds, and renders again every `intervalMs`. */
+export function useNow(intervalMs: number): number {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.now());
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [clock, intervalMs]);
+
+  return now;
+}
