@@ -2,6 +2,7 @@ import type { SaveSessionResult } from "@fukuro/core/actions";
 import { useSegments } from "expo-router";
 import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
+import { useIsPromptOpen } from "~/components/prompts/prompt-provider";
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { useClient, useStoreState } from "~/hooks/use-client";
 import { useRequiredContext } from "~/hooks/use-required-context";
@@ -26,6 +27,7 @@ export function CelebrationProvider({ children }: PropsWithChildren): ReactEleme
   const [saveResult, setSaveResult] = useState<SaveSessionResult | null>(null);
   // A native modal would cover the sheet, so the sheet waits until the form has closed.
   const isFormOpen = useSegments()[0] === "(modals)";
+  const isPromptOpen = useIsPromptOpen();
 
   function celebrateSave(result: SaveSessionResult): boolean {
     // The save has just changed the store, so `titleIds` is one render behind.
@@ -46,7 +48,7 @@ export function CelebrationProvider({ children }: PropsWithChildren): ReactEleme
   return (
     <CelebrationContext value={celebrateSave}>
       {children}
-      {!isFormOpen && (saveResult !== null || titleIds.length > 0) && (
+      {!isFormOpen && !isPromptOpen && (saveResult !== null || titleIds.length > 0) && (
         <CelebrationSheet saveResult={saveResult} titleIds={titleIds} onDismiss={handleDismiss} />
       )}
     </CelebrationContext>

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { CelebrationProvider } from "~/components/celebration/celebration-provider";
+import { PromptProvider } from "~/components/prompts/prompt-provider";
 import { ToastHost } from "~/components/ui/toast";
 import { useSelector, useStoreState } from "~/hooks/use-client";
 
@@ -34,7 +35,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
             <LocaleProvider language={language}>
               <ThemeProvider appearance={appearance}>
                 <BottomSheetModalProvider>
-                  <CelebrationProvider>{children}</CelebrationProvider>
+                  <PromptProvider>
+                    <CelebrationProvider>{children}</CelebrationProvider>
+                  </PromptProvider>
                 </BottomSheetModalProvider>
                 <ToastHost />
               </ThemeProvider>
