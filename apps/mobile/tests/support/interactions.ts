@@ -37,3 +37,9 @@ export async function setAppState(state: AppStateStatus) {
   act(() => DeviceEventEmitter.emit("appStateChange", state));
   await advanceTime(0);
 }
+
+/** Leaves the app and returns to it, which syncs and reads the device's settings again. */
+export async function resumeApp() {
+  await setAppState("background");
+  await setAppState("active");
+}
