@@ -43,6 +43,7 @@ export function createDevServices(options: LaunchOptions): Services {
     seed: options.seed,
     sessionCount: options.sessions,
     hasLongestText: options.text === "longest",
+    hasEdgeCaseScores: options.scores === "edge-cases",
     today: getLocalDate(services.clock.now(), locale.timeZone),
   });
   storeTables(services, seedData);

@@ -7,6 +7,7 @@ const launchOptionsSchema = z.object({
   sessions: z.coerce.number().int().nonnegative().optional(),
   seed: z.coerce.number().int().default(1),
   text: z.enum(["typical", "longest"]).default("typical"),
+  scores: z.enum(["typical", "edge-cases"]).default("typical"),
   /** How the fake push service answers the permission request. */
   push: z.enum(["granted", "denied"]).default("granted"),
 });

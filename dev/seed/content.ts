@@ -15,6 +15,7 @@ export interface MaterialTemplate {
 }
 
 export interface ScoreTemplate extends Pick<ScoreInput, "testType" | "score"> {
+  readonly scoreScale?: ScoreInput["scoreScale"];
   readonly daysAgo: number;
   readonly customName?: LocalizedText;
   readonly note?: LocalizedText;

@@ -5,6 +5,7 @@ import type { ExamTarget, Tables } from "@fukuro/core/records";
 import { MAX_SCORE_NOTE_LENGTH } from "@fukuro/core/scores";
 
 import { CUSTOM_SCORE_TEMPLATE, SCORE_TEMPLATES } from "./content";
+import { EDGE_CASE_SCORE_TEMPLATES } from "./edge-case-scores";
 import type { SeedContext } from "./seed-context";
 import type { DatedCommit } from "./study-history";
 
@@ -12,14 +13,18 @@ const DAYS_TO_EXAM = 52;
 
 export function createScoreCommits(
   baseTables: Tables,
-  { today, hasLongestText, getText, getActionContext }: SeedContext,
+  { today, hasLongestText, hasEdgeCaseScores, getText, getActionContext }: SeedContext,
 ): DatedCommit[] {
-  const templates = hasLongestText ? [...SCORE_TEMPLATES, CUSTOM_SCORE_TEMPLATE] : SCORE_TEMPLATES;
-  return templates.map(({ testType, score, daysAgo, customName, note }) => {
+  const templates = [
+    ...SCORE_TEMPLATES,
+    ...(hasLongestText ? [CUSTOM_SCORE_TEMPLATE] : []),
+    ...(hasEdgeCaseScores ? EDGE_CASE_SCORE_TEMPLATES : []),
+  ];
+  return templates.map(({ testType, scoreScale = null, score, daysAgo, customName, note }) => {
     const date = addDays(today, -daysAgo);
     const input = {
       testType,
-      scoreScale: null,
+      scoreScale,
       customName: customName ? getText(customName, MAX_NAME_LENGTH) : null,
       score,
       takenOn: date,

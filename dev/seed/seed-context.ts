@@ -20,6 +20,8 @@ export interface SeedOptions extends DeviceLocale {
   readonly today: LocalDate;
   /** Fills every name and note to its length limit. */
   readonly hasLongestText?: boolean;
+  /** Adds the tests whose graphs are hardest to draw. */
+  readonly hasEdgeCaseScores?: boolean;
 }
 
 export interface SeedContext extends SeedOptions {

@@ -6,6 +6,7 @@ import { RecentMaterialChips } from "~/components/home/recent-material-chips";
 import { RestoreLink } from "~/components/home/restore-link";
 import { TodayCard } from "~/components/home/today-card";
 import { DueReviewSections } from "~/components/reviews/due-review-sections";
+import { ExamCountdownCard } from "~/components/scores/exam-countdown-card";
 import { AddSessionButton } from "~/components/sessions/add-session-button";
 import { OfflineBanner } from "~/components/shell/offline-banner";
 import { useSyncRefreshControl } from "~/components/shell/use-sync-refresh-control";
@@ -24,6 +25,7 @@ export default function HomeRoute(): ReactElement {
       <ScreenScrollView bottomEdge="floatingButtons" refreshControl={refreshControl}>
         <ActiveTimerCard />
         <TodayCard />
+        <ExamCountdownCard />
         <RecentMaterialChips />
         <DueReviewSections />
         <EmailSuggestionCard />

@@ -1,7 +1,7 @@
 import limitCases from "@fukuro/api-spec/limit-cases.json";
 
-import { getFormErrors } from "../tests";
-import { createScoreFormSchema, getScoreFormValues } from "./score-form";
+import { buildExamTarget, buildProfile, buildScore, buildTables, getFormErrors } from "../tests";
+import { createScoreFormSchema, getNewScoreFormValues, getScoreFormValues } from "./score-form";
 
 const schema = createScoreFormSchema({ today: "2027-01-09" });
 const values = getScoreFormValues({ score: 550, takenOn: "2027-01-09", customName: "CASEC" });
@@ -84,4 +84,42 @@ describe("the score form", () => {
       expect(schema.safeParse({ ...values, note: character.repeat(count) }).success).toBe(valid);
     },
   );
+});
+
+describe("a new score", () => {
+  const examTarget = buildExamTarget({ testType: "EIKEN", examDate: "2027-03-14" });
+  const profile = [buildProfile({ examTarget })];
+  const tables = buildTables({
+    profile,
+    scoreRecord: [
+      buildScore({ testType: "IELTS", score: 6, takenOn: "2026-06-01" }),
+      buildScore({ testType: "TOEIC S&W", score: 280, takenOn: "2026-12-01" }),
+    ],
+  });
+
+  it("starts with the last taken test before the exam", () => {
+    expect(getNewScoreFormValues(tables, "2027-03-13")).toMatchObject({
+      testType: "TOEIC S&W",
+      takenOn: "2027-03-13",
+    });
+  });
+
+  it("starts with the exam's test and date after the exam", () => {
+    expect(getNewScoreFormValues(tables, "2027-04-01")).toMatchObject({
+      testType: "EIKEN",
+      takenOn: "2027-03-14",
+      score: "",
+    });
+  });
+
+  it("starts with the requested test even after the exam", () => {
+    expect(getNewScoreFormValues(tables, "2027-04-01", "IELTS:")).toMatchObject({
+      testType: "IELTS",
+      takenOn: "2027-04-01",
+    });
+  });
+
+  it("starts with the upcoming exam's test while there is no score", () => {
+    expect(getNewScoreFormValues(buildTables({ profile }), "2027-01-09").testType).toBe("EIKEN");
+  });
 });

@@ -3,7 +3,9 @@ import { z } from "zod";
 import type { LocalDate } from "../dates";
 import { createDateField, createNoteField, parseTypedNumber, reportIssue } from "../input";
 import type { DateFieldOptions } from "../input";
-import type { EntityData } from "../records";
+import type { EntityData, Tables } from "../records";
+import { selectExamCountdown } from "./exam-countdown";
+import { selectSeriesOrLatest } from "./series";
 import { getTestFormValues, testFieldsSchema, toTestIdentity, validateScore } from "./test-fields";
 import type { TestFormValues } from "./test-fields";
 
@@ -42,4 +44,21 @@ export function getScoreFormValues(
     takenOn: source.takenOn,
     note: source.note ?? "",
   };
+}
+
+/**
+ * A new score starts with the test of `testKey`, or else the last taken one. An exam that awaits
+ * its score comes before the last taken test, and also supplies the date.
+ */
+export function getNewScoreFormValues(
+  tables: Tables,
+  today: LocalDate,
+  testKey?: string,
+): ScoreFormValues {
+  const exam = selectExamCountdown(tables, today);
+  if (exam && exam.daysLeft <= 0 && (!testKey || testKey === exam.testKey)) {
+    return getScoreFormValues({ ...exam.target, takenOn: exam.target.examDate });
+  }
+  const test = selectSeriesOrLatest(tables, testKey)?.test ?? exam?.target;
+  return getScoreFormValues({ ...test, takenOn: today });
 }

@@ -10,7 +10,6 @@ export interface ScorePoint {
   readonly cefrLevel: CefrLevel | null;
   /** The difference from the previous score. Null for the first attempt. */
   readonly change: number | null;
-  readonly isPersonalBest: boolean;
   /**
    * Minutes studied after the previous score's date, up to and including this one's. Null if there
    * is no score on an earlier date, or if the log had not started by then.
@@ -28,11 +27,21 @@ export interface ScoreSeries {
   /** Oldest first. */
   readonly points: readonly ScorePoint[];
   readonly latest: ScorePoint;
+  readonly bestScore: number;
 }
 
 /** One series for each test with a score, the last taken test first. */
 export function selectScoreSeries(tables: Tables): readonly ScoreSeries[] {
   return buildSeriesList(tables.scoreRecord, selectStudyTotals(tables));
+}
+
+/** The series of `testKey`, or of the last taken test if no series has that key. */
+export function selectSeriesOrLatest(
+  tables: Tables,
+  testKey: string | undefined,
+): ScoreSeries | undefined {
+  const seriesList = selectScoreSeries(tables);
+  return seriesList.find(({ key }) => key === testKey) ?? seriesList[0];
 }
 
 export function selectLatestScore(tables: Tables, test: TestIdentity): ScoreRecord | undefined {
@@ -77,7 +86,6 @@ function buildSeries(records: readonly ScoreRecord[], totals: StudyTotals): Scor
       record,
       cefrLevel: getCefrLevel(record, record.score),
       change: previous ? subtractScores(record.score, previous.score) : null,
-      isPersonalBest: isPersonalBest(record, records),
       minutesSincePrevious: previous ? sumMinutesBetween(previous, record, totals) : null,
     };
   });
@@ -85,7 +93,8 @@ function buildSeries(records: readonly ScoreRecord[], totals: StudyTotals): Scor
   if (!latest) throw new Error("A score series needs a record: records.length=0");
   const { testType, scoreScale, customName } = latest.record;
   const test = { testType, scoreScale, customName };
-  return { key: getTestKey(test), test, range: getScoreRange(test), points, latest };
+  const bestScore = Math.max(...records.map(({ score }) => score));
+  return { key: getTestKey(test), test, range: getScoreRange(test), points, latest, bestScore };
 }
 
 /** A first attempt is no personal best, because it beats nothing. */

@@ -4,6 +4,7 @@ export { default as catalog } from "./catalog.json";
 export { default as celebration } from "./celebration.json";
 export { default as common } from "./common.json";
 export { default as formats } from "./formats.json";
+export { default as goal } from "./goal.json";
 export { default as home } from "./home.json";
 export { default as log } from "./log.json";
 export { default as materials } from "./materials.json";

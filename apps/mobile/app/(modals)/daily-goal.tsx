@@ -1,0 +1,1 @@
+export { DailyGoalForm as default } from "~/components/goal/daily-goal-form";
