@@ -116,7 +116,7 @@ function placeTargetLine(plot: Plot, y: number, text: string): ChartRule {
   const { minX, maxX } = plot;
   const obstacles = getObstacles(plot, null);
   const clearLabel = [maxX, minX, (minX + maxX) / 2]
-    .flatMap((x) => createLabelPair(text, { x, y }, TARGET_LABEL_OFFSET, plot))
+    .flatMap((x) => listLabelCandidates(text, { x, y }, TARGET_LABEL_OFFSET, plot))
     .find((label) => isBoxClear(label, obstacles));
   // The margin above the plot is always free.
   return { y, label: clearLabel ?? createLabel(text, { x: maxX, y: LABEL_HEIGHT / 2 }, plot) };
@@ -137,10 +137,13 @@ function placeScoreLabels(
 
   const labels: Label[] = [];
   for (const point of pointsByPriority) {
-    const label = createLabelPair(formatScore(point.score), point, SCORE_LABEL_OFFSET, plot).find(
-      (candidate) =>
-        candidate.top + LABEL_HEIGHT <= PLOT_BOTTOM + AXIS_GAP &&
-        isBoxClear(candidate, { ...obstacles, boxes: [...obstacles.boxes, ...labels] }),
+    const label = listLabelCandidates(
+      formatScore(point.score),
+      point,
+      SCORE_LABEL_OFFSET,
+      plot,
+    ).find((candidate) =>
+      isBoxClear(candidate, { ...obstacles, boxes: [...obstacles.boxes, ...labels] }),
     );
     if (label) labels.push(label);
   }
@@ -161,9 +164,9 @@ function placeDateLabels({ points, maxX }: Plot, formatDate: ChartInput["formatD
   return labels.sort((left, right) => left.left - right.left);
 }
 
-/** Returns a label above `anchor`, and one below it. */
-function createLabelPair(text: string, anchor: Point, offset: number, plot: Plot): Label[] {
-  return [anchor.y - offset, anchor.y + offset].map((y) =>
-    createLabel(text, { x: anchor.x, y }, plot),
-  );
+/** Returns a label above `anchor`, and one below it unless that would reach the date axis. */
+function listLabelCandidates(text: string, anchor: Point, offset: number, plot: Plot): Label[] {
+  return [anchor.y - offset, anchor.y + offset]
+    .filter((y) => y <= PLOT_BOTTOM)
+    .map((y) => createLabel(text, { x: anchor.x, y }, plot));
 }

@@ -68,7 +68,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   useEffect(dismissToast, []);
   usePreventRemove(isDirty, ({ data }) => {
-    if (isFinishedRef.current) navigation.dispatch(data.action);
+    // `dispatch` defaults `source` to this route, and the root stack ignores a `dismissTo` from it.
+    if (isFinishedRef.current) navigation.dispatch({ source: undefined, ...data.action });
     else setBlockedAction(data.action);
   });
 
