@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { PropsWithChildren, ReactElement, Ref } from "react";
 import { ScrollView, View } from "react-native";
 
 /** Chips that wrap onto further lines. */
@@ -7,10 +7,14 @@ export function ChipGroup({ children }: PropsWithChildren): ReactElement {
 }
 
 /** One line of chips that scrolls to the edges of the screen. */
-export function ScrollingChipGroup({ children }: PropsWithChildren): ReactElement {
+export function ScrollingChipGroup({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   return (
     <View className="-mx-gutter -my-1">
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
