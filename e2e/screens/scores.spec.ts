@@ -1,9 +1,5 @@
 import { test } from "../support/screen-fixtures";
 
-function getScoresPath(testKey: string) {
-  return `/scores?testKey=${encodeURIComponent(testKey)}`;
-}
-
 test("the first score", async ({ device, page, context, t, captureScreen }) => {
   await device.launchApp({ path: "/scores" });
   await captureScreen("scores-empty");
@@ -46,7 +42,7 @@ for (const [text, rowName] of [
 }
 
 test("the graphs that are hardest to draw", async ({ device, page, t, captureScreen }) => {
-  await device.launchApp({ sessions: 20, scores: "edge-cases", path: getScoresPath("IELTS:") });
+  await device.launchApp({ sessions: 20, scores: "edge-cases", path: "/scores?testKey=IELTS:" });
   await captureScreen("scores-last-chip");
 
   for (const [name, chipName] of [

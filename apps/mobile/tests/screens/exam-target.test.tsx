@@ -35,7 +35,7 @@ describe("the card", () => {
   test.each([
     [{ targetScore: 800 }, "Mar 14 · 85 points to go"],
     [{ targetScore: 700 }, "Mar 14 · Target reached"],
-    [{ testType: "IELTS", targetScore: 7 }, "Mar 14 · IELTS 7.0"],
+    [{ testType: "IELTS", targetScore: 7 }, "Mar 14 · IELTS · Target 7.0"],
   ])("of %j reads %p under a TOEIC score of 715", async (target, expectedDetail) => {
     await openWithTarget("/scores", target);
 

@@ -98,6 +98,20 @@ describe("adding", () => {
     expect(screen.getByText("7.0 / 9.0", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
+  test.each(["Q&A #1/2?", "100% mock", "英検 模試"])(
+    "Scores shows a saved custom test named %p",
+    async (name) => {
+      await openForm("Add score", [{ takenOn: "2027-01-09" }]);
+      await enterScore("Other", "58");
+      await typeText("Test name", name);
+      await pressControl("radio", "Yesterday");
+
+      await pressButton("Save");
+
+      expect(screen.getByText("Jan 8, 2027", { includeHiddenElements: true })).toBeOnTheScreen();
+    },
+  );
+
   test("a form opened after midnight starts with the new date", async () => {
     const { getStoredState } = await renderApp({
       url: "/scores",

@@ -25,7 +25,7 @@ const AXIS_GAP = 8;
 const DATE_LABEL_GAP = 10;
 const SCORE_LABEL_OFFSET = 16;
 const TARGET_LABEL_OFFSET = 11;
-/** Above this, markers shrink and only the latest, highest and first scores get a label. */
+/** Above this, markers shrink and only the latest and the highest score get a label. */
 const MAX_SPARSE_POINT_COUNT = 12;
 
 type DatedScore = Pick<ScoreRecord, "takenOn" | "score">;
@@ -132,7 +132,7 @@ function placeScoreLabels(
   const pointsByPriority = new Set([
     ...points.slice(-1),
     ...[...points].sort((left, right) => right.score - left.score).slice(0, 1),
-    ...(points.length > MAX_SPARSE_POINT_COUNT ? points.slice(0, 1) : points),
+    ...(points.length > MAX_SPARSE_POINT_COUNT ? [] : points),
   ]);
 
   const labels: Label[] = [];
@@ -150,7 +150,7 @@ function placeScoreLabels(
   return labels;
 }
 
-/** Labels the latest date, then every other one from the left that fits and reads differently. */
+/** Labels the latest date, then from the left each date that fits and has a new text. */
 function placeDateLabels({ points, maxX }: Plot, formatDate: ChartInput["formatDate"]): Label[] {
   const y = CHART_HEIGHT - LABEL_HEIGHT / 2;
   const labels: Label[] = [];

@@ -12,6 +12,7 @@ import { ListCard } from "~/components/ui/list-card";
 import { ListRow } from "~/components/ui/list-row";
 import { useFormatters } from "~/hooks/use-formatters";
 
+import { getScoresHref } from "./score-routes";
 import { useScoreFormatters } from "./use-score-formatters";
 
 export function DeleteScoreButton({ record }: { record: ScoreRecord }): ReactElement {
@@ -35,7 +36,9 @@ export function DeleteScoreButton({ record }: { record: ScoreRecord }): ReactEle
           title={t("scores.delete.title")}
           message={t("scores.delete.message")}
           confirmLabel={t("common.delete")}
-          onConfirm={() => finishForm(() => dispatch(deleteScore, record).isSaved)}
+          onConfirm={() =>
+            finishForm(() => dispatch(deleteScore, record).isSaved, getScoresHref(record))
+          }
           onDismiss={() => setIsConfirming(false)}
         >
           <ListCard surface="muted">

@@ -51,13 +51,14 @@ interface UpcomingExamRowProps {
 function UpcomingExamRow({ countdown, shownTestKey }: UpcomingExamRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
-  const { formatResult } = useScoreFormatters();
+  const { formatScore, formatTestName } = useScoreFormatters();
   const { target, testKey, daysLeft, pointsToGo } = countdown;
 
   function getDetail(): string {
     // Under another test's graph, the points to go would seem to belong to that test.
     if (pointsToGo === null || testKey !== shownTestKey) {
-      return formatResult({ ...target, score: target.targetScore });
+      const score = formatScore(target, target.targetScore);
+      return `${formatTestName(target)} · ${t("scores.chart.target", { score })}`;
     }
     if (pointsToGo === 0) return t("scores.exam.reached");
     return t("scores.exam.pointsToGo", { count: pointsToGo, points: formatNumber(pointsToGo) });

@@ -4,7 +4,6 @@ import {
   createScoreFormSchema,
   getNewScoreFormValues,
   getScoreFormValues,
-  getTestKey,
   MAX_SCORE_NOTE_LENGTH,
 } from "@fukuro/core/scores";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -21,7 +20,7 @@ import { useClient } from "~/hooks/use-client";
 import { useToday } from "~/hooks/use-today";
 
 import { DeleteScoreButton } from "./delete-score-button";
-import type { TestRouteParams } from "./score-routes";
+import { getScoresHref, type TestRouteParams } from "./score-routes";
 import { TestScoreFields } from "./test-score-fields";
 import { useScoreFormatters } from "./use-score-formatters";
 
@@ -54,7 +53,7 @@ export function ScoreForm({ record, testKey }: ScoreFormProps): ReactElement {
         if (isSaved) showToast({ title: t("scores.saved", { result: formatResult(input) }) });
         return isSaved;
       }}
-      getSavedHref={(input) => ({ pathname: "/scores", params: { testKey: getTestKey(input) } })}
+      getSavedHref={getScoresHref}
     >
       <FormProvider {...form}>
         <TestScoreFields scoreField="score" scoreLabel={t("scores.form.score")} />

@@ -20,7 +20,7 @@ export function ScoreTrendCard({ series }: { series: ScoreSeries }): ReactElemen
   const { test, range, points, latest } = series;
 
   return (
-    <Card className="gap-2">
+    <Card>
       <View accessible>
         <View className="min-h-6 flex-row items-center gap-3">
           <Text variant="label" color="foregroundSubtle">
@@ -46,7 +46,7 @@ export function ScoreTrendCard({ series }: { series: ScoreSeries }): ReactElemen
       {points.length > 1 ? (
         <ScoreChart series={series} />
       ) : (
-        <View className="mt-1 items-center gap-2 rounded-field border border-dashed border-borderStrong px-4 py-8">
+        <View className="mt-3 items-center gap-2 rounded-field border border-dashed border-borderStrong px-4 py-8">
           <Icon icon={ChartLine} size={24} color="accent" />
           <Text variant="secondary" color="foregroundMuted" className="text-center">
             {t("scores.chart.tooFewScores")}

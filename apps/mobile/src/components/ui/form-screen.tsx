@@ -28,8 +28,11 @@ import { dismissToast } from "./toast";
 /** The space kept between the focused input and the keyboard: the Save bar and an error line. */
 const KEYBOARD_CLEARANCE = 130;
 
-/** Runs `commit`, and closes the form if it returns true. After that, further calls do nothing. */
-type FinishForm = (commit: () => boolean) => void;
+/**
+ * Runs `commit`, and if it returns true closes the form, to `href` or else to the previous screen.
+ * After that, further calls do nothing.
+ */
+type FinishForm = (commit: () => boolean, href?: Href) => void;
 
 const FinishFormContext = createContext<FinishForm | null>(null);
 
