@@ -21,13 +21,9 @@ export function TextInput({
   const colors = useColors();
   return (
     <NativeTextInput
-      className={clsx(
-        "font-sans text-foreground outline-none",
-        variant === "hero" && "font-bold",
-        className,
-      )}
+      className={clsx("font-sans outline-none", variant === "hero" && "font-bold", className)}
       // The text-* classes add a line height, which moves a one-line input off center on iOS.
-      style={{ fontSize: TYPE_SCALE[variant].fontSize, width }}
+      style={{ color: colors.foreground, fontSize: TYPE_SCALE[variant].fontSize, width }}
       maxFontSizeMultiplier={variant === "hero" ? 1 : 2}
       placeholderTextColor={colors.foregroundSubtle}
       selectionColor={colors.accent}
