@@ -6,11 +6,11 @@ import { createClient, type Client } from "@fukuro/core/client";
 import type { RecordChange, Tables } from "@fukuro/core/records";
 import { selectPendingChangeCount, type Clock, type Notice } from "@fukuro/core/store";
 
+import { BASE_URL, readLastCode } from "./server";
 import { createFakeConnectivity } from "../../dev/fakes/fake-connectivity";
 import { createFakeSocket } from "../../dev/fakes/fake-socket";
 import { createFakeTokenStore } from "../../dev/fakes/fake-token-store";
 import { createMemoryStorage, StorageWriteError } from "../../dev/fakes/memory-storage";
-import { BASE_URL, readLastCode } from "./server";
 
 export const LOCALE = { timeZone: "Asia/Tokyo", language: "en" } as const;
 

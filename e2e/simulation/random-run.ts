@@ -1,10 +1,10 @@
 import { listAllChanges } from "@fukuro/core/store";
 
-import { createSeedData } from "../../dev/seed";
 import { LOCALE, type Device } from "./device";
 import { correctInvalidMaterials, createSessionEdit, makeRandomEdit } from "./edits";
 import { checkInvariants } from "./invariants";
 import { DAY_MS, HOUR_MS, Simulation, START_DATE } from "./simulation";
+import { createSeedData } from "../../dev/seed";
 
 const STEP_COUNT = 60;
 /** Enough sessions for a download of more than one page. */

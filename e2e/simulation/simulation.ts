@@ -4,10 +4,10 @@ import { createApiClient, type Credentials } from "@fukuro/core/api";
 import { applyChanges, EMPTY_TABLES, type Tables } from "@fukuro/core/records";
 import { fetchPages } from "@fukuro/core/sync";
 
-import { createRandom, type Random } from "../../dev/seed/random";
 import { Device } from "./device";
 import { Network } from "./network";
 import { BASE_URL } from "./server";
+import { createRandom, type Random } from "../../dev/seed/random";
 
 export const START_DATE = "2027-01-09";
 export const HOUR_MS = 3_600_000;

@@ -1,6 +1,6 @@
+import formatVersion1 from "./tests/format-version-1.json";
 import { createMemoryStorage } from "../../../../dev/fakes/memory-storage";
 import { createTestDevice } from "../client/tests/test-device";
-import formatVersion1 from "./tests/format-version-1.json";
 
 /** The fixture's storage with some values replaced, or removed if they are `undefined`. */
 function createStorage(overrides: Record<string, string | undefined> = {}) {
