@@ -1,6 +1,6 @@
 import { listDates } from "../dates";
 import { buildMaterial, buildSession, buildStudyLog, buildTables, TODAY } from "../tests";
-import { selectStudyTrend } from "./trend";
+import { selectDefaultTrendUnit, selectStudyTrend } from "./trend";
 
 const MONDAY = 1;
 
@@ -75,5 +75,16 @@ describe("the trend's change", () => {
     const tables = buildStudyLog(Object.fromEntries(dates.map((date) => [date, 30])));
 
     expect(selectStudyTrend(tables, "month", TODAY, MONDAY).changeRatio).toBe(0);
+  });
+});
+
+describe("the trend's default unit", () => {
+  it.each([
+    ["day", "2027-01-03"],
+    ["week", "2027-01-02"],
+  ])("is %s for a log that starts on %s", (expectedUnit, firstStudyDate) => {
+    const tables = buildStudyLog({ [firstStudyDate]: 30 });
+
+    expect(selectDefaultTrendUnit(tables, TODAY)).toBe(expectedUnit);
   });
 });

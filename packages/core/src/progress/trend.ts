@@ -38,6 +38,12 @@ export interface StudyTrend {
 
 const BUCKET_COUNTS: Record<TrendUnit, number> = { day: 7, week: 8, month: 6 };
 
+/** Days while they cover the whole log, which by weeks would be only one or two bars. */
+export function selectDefaultTrendUnit(tables: Tables, today: LocalDate): TrendUnit {
+  const firstStudyDate = selectStudyTotals(tables).firstStudyDate ?? today;
+  return countDaysBetween(firstStudyDate, today) < BUCKET_COUNTS.day ? "day" : "week";
+}
+
 export function selectStudyTrend(
   tables: Tables,
   unit: TrendUnit,
