@@ -6,7 +6,6 @@ import { selectTitleMetric } from "./title-metrics";
 
 export interface EarnedTitle extends Title {
   readonly acquiredAt: string;
-  readonly isEquipped: boolean;
 }
 
 export interface LockedTitle extends Title {
@@ -19,7 +18,7 @@ export interface LockedTitle extends Title {
 export interface TitleProgress {
   /** The last earned first. */
   readonly earned: readonly EarnedTitle[];
-  /** The closest to its threshold first. */
+  /** The closest to its threshold first, and of equally close ones the lowest threshold. */
   readonly locked: readonly LockedTitle[];
 }
 
@@ -43,23 +42,25 @@ export function listUnlockableTitleIds(tables: Tables): TitleId[] {
 
 export function selectTitleProgress(tables: Tables): TitleProgress {
   const values = TITLES.map(({ metric }) => selectTitleMetric(tables, metric));
-  return buildTitleProgress(tables.ownedItem, selectEquippedTitleId(tables), ...values);
+  return buildTitleProgress(tables.ownedItem, ...values);
 }
 
 /** `values` holds each title's metric, as separate arguments so that they are compared by value. */
 const buildTitleProgress = memoize(
-  (ownedItem: Table<OwnedItem>, equippedId: TitleId | null, ...values: number[]): TitleProgress => {
+  (ownedItem: Table<OwnedItem>, ...values: number[]): TitleProgress => {
     const earned: EarnedTitle[] = [];
     const locked: LockedTitle[] = [];
     TITLES.forEach((title, index) => {
       const acquiredAt = findRecord({ ownedItem }, "ownedItem", title.id)?.acquiredAt;
       const value = values[index] ?? 0;
-      if (acquiredAt) earned.push({ ...title, acquiredAt, isEquipped: title.id === equippedId });
+      if (acquiredAt) earned.push({ ...title, acquiredAt });
       else locked.push({ ...title, value, ratio: Math.min(1, value / title.threshold) });
     });
     return {
       earned: earned.sort((left, right) => compareStrings(right.acquiredAt, left.acquiredAt)),
-      locked: locked.sort((left, right) => right.ratio - left.ratio),
+      locked: locked.sort(
+        (left, right) => right.ratio - left.ratio || left.threshold - right.threshold,
+      ),
     };
   },
 );

@@ -1,0 +1,52 @@
+import { REVIEW_COINS, selectCoinHistory, SESSION_COINS } from "@fukuro/core/rewards";
+import { FlashList } from "@shopify/flash-list";
+import Coins from "lucide-react-native/icons/coins";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type ScrollViewProps, View } from "react-native";
+
+import { AddSessionButton } from "~/components/sessions/add-session-button";
+import { EmptyState } from "~/components/ui/empty-state";
+import { useSelector } from "~/hooks/use-client";
+
+import { CoinHistorySection } from "./coin-history-section";
+
+export function CoinHistoryList({
+  refreshControl,
+}: Pick<ScrollViewProps, "refreshControl">): ReactElement {
+  const days = useSelector(selectCoinHistory);
+
+  return (
+    <FlashList
+      data={days}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item }) => <CoinHistorySection day={item} />}
+      ListEmptyComponent={EmptyCoinHistory}
+      // By default the list would keep a new day hidden above the one that was first.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      // No row takes focus, so a keyboard scrolls the list by focusing it.
+      tabIndex={0}
+    />
+  );
+}
+
+function EmptyCoinHistory(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="px-gutter">
+      <EmptyState
+        icon={Coins}
+        tone="coin"
+        title={t("rewards.history.empty")}
+        message={t("rewards.earningRule", {
+          sessionCoins: SESSION_COINS,
+          reviewCoins: REVIEW_COINS,
+        })}
+      >
+        <AddSessionButton shape="pill" />
+      </EmptyState>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+const BURST_CONFIG = { duration: 700, easing: Easing.out(Easing.exp) };
+
+/** Each particle's final offset from the center, in points, and its final rotation. */
+const PARTICLES = [
+  { x: -78, y: -70, degrees: -220, className: "h-3.5 w-1.5 rounded-sm bg-coin" },
+  { x: -126, y: -56, degrees: -160, className: "size-2 rounded-sm bg-info" },
+  { x: -98, y: -30, degrees: 0, className: "size-2 rounded-full bg-danger" },
+  { x: -134, y: -6, degrees: -260, className: "h-4 w-1.5 rounded-sm bg-accent" },
+  { x: -100, y: 20, degrees: -225, className: "size-2.5 rounded-sm bg-coin" },
+  { x: -128, y: 48, degrees: 0, className: "size-1.5 rounded-full bg-coin" },
+  { x: -86, y: 62, degrees: -310, className: "h-3.5 w-1.5 rounded-sm bg-success" },
+  { x: 72, y: -74, degrees: 0, className: "size-2 rounded-full bg-success" },
+  { x: 118, y: -62, degrees: 230, className: "h-4 w-1.5 rounded-sm bg-danger" },
+  { x: 96, y: -28, degrees: 225, className: "size-2.5 rounded-sm bg-coin" },
+  { x: 136, y: -12, degrees: 0, className: "size-1.5 rounded-full bg-accent" },
+  { x: 104, y: 20, degrees: 290, className: "h-3.5 w-1.5 rounded-sm bg-info" },
+  { x: 130, y: 52, degrees: 320, className: "h-3 w-1.5 rounded-sm bg-coin" },
+  { x: 82, y: 64, degrees: 200, className: "size-2 rounded-sm bg-accent" },
+] as const;
+
+/** Bursts once from the center of its parent, and stays. With Reduce Motion it appears in place. */
+export function Confetti(): ReactElement {
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, BURST_CONFIG)), [progress]);
+
+  return (
+    <View aria-hidden className="absolute inset-0 items-center justify-center">
+      {PARTICLES.map((particle, index) => (
+        <Particle key={index} {...particle} progress={progress} />
+      ))}
+    </View>
+  );
+}
+
+type ParticleProps = (typeof PARTICLES)[number] & { progress: SharedValue<number> };
+
+function Particle({ x, y, degrees, className, progress }: ParticleProps): ReactElement {
+  const style = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: x * progress.get() },
+      { translateY: y * progress.get() },
+      { rotate: `${degrees * progress.get()}deg` },
+    ],
+  }));
+
+  return (
+    <View className="absolute">
+      <Animated.View style={style}>
+        <View className={className} />
+      </Animated.View>
+    </View>
+  );
+}
