@@ -3,16 +3,22 @@
 import json
 import os
 import re
+import secrets
 import shlex
 import shutil
 import signal
 import subprocess
 import time
+from contextlib import contextmanager
+from urllib.parse import urlsplit
 
+import httpx
 import yaml
 from django.conf import settings
+from django.db import connection
 
 DEPLOY_DIRECTORY = settings.BASE_DIR.parent / "deploy"
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/15")
 
 
 class Stack:
@@ -34,6 +40,9 @@ class Stack:
                 start_new_session=True,
             )
 
+    def get_process_id(self, name):
+        return self._processes[name].pid
+
     def kill(self, name):
         """Send SIGKILL to the process and its children."""
         process = self._processes.pop(name)
@@ -48,6 +57,34 @@ class Stack:
         return self._log_path.read_text()
 
 
+@contextmanager
+def create_temporary_database(name_suffix):
+    """Point this process at a new, migrated database, and yield its URL for the stack."""
+    original_name = connection.settings_dict["NAME"]
+    connection.settings_dict["TEST"]["NAME"] = f"test_{original_name}_{name_suffix}"
+    url = urlsplit(os.environ.get("DATABASE_URL", ""))
+    name = connection.creation.create_test_db(verbosity=0, autoclobber=True, serialize=False)
+    try:
+        yield f"postgres://{url.netloc}/{name}?{url.query}"
+    finally:
+        connection.creation.destroy_test_db(original_name, verbosity=0)
+
+
+def build_environment(*, database_url, smtp_server, gateway):
+    return {
+        "DJANGO_SETTINGS_MODULE": "config.settings.production",
+        "DATABASE_URL": database_url,
+        "EMAIL_FROM": "Fukuro <reminders@fukuro.test>",
+        "EMAIL_HOST": "127.0.0.1",
+        "EMAIL_PORT": str(smtp_server.port),
+        "EMAIL_USE_TLS": "false",
+        "PUBLIC_URL": "https://127.0.0.1",
+        "PUSH_GATEWAY_URL": gateway.url,
+        "REDIS_URL": REDIS_URL,
+        "SECRET_KEY": secrets.token_hex(32),
+    }
+
+
 def get_service_command(service_name):
     compose_file = yaml.safe_load((DEPLOY_DIRECTORY / "docker-compose.yml").read_text())
     return shlex.split(compose_file["services"][service_name]["command"])
@@ -58,12 +95,36 @@ def get_api_command(port):
     return [*json.loads(command), "--host", "127.0.0.1", "--port", str(port)]
 
 
+@contextmanager
+def run_api(stack, port):
+    """Run the API under the name `api-<port>`, and yield a client once it is healthy."""
+    stack.start(f"api-{port}", get_api_command(port))
+    with create_http_client(f"http://127.0.0.1:{port}") as client:
+        wait_until(lambda: _is_healthy(client))
+        yield client
+    stack.kill(f"api-{port}")
+
+
+def create_http_client(base_url):
+    """Create a client that calls the API as the TLS proxy does."""
+    return httpx.Client(
+        base_url=base_url, headers={"X-Forwarded-Proto": "https"}, timeout=30, trust_env=False
+    )
+
+
 def wait_until(predicate, *, timeout_seconds=60):
     deadline = time.monotonic() + timeout_seconds
     while not predicate():
         if time.monotonic() > deadline:
             raise TimeoutError(f"Condition not met: timeout_seconds={timeout_seconds}")
         time.sleep(0.1)
+
+
+def _is_healthy(client):
+    try:
+        return client.get("/health").is_success
+    except httpx.ConnectError:
+        return False
 
 
 def _copy_image_files(destination):

@@ -1,5 +1,4 @@
 import json
-import re
 import time
 
 from websockets.sync.client import connect
@@ -30,8 +29,7 @@ def post_as_user(api, user, path, body):
 def test_code_from_the_email_links_the_address(api, smtp_server):
     user = UserFactory()
     post_as_user(api, user, "/auth/email/request", {"email": "code@example.com"})
-    [message] = [message for message in smtp_server.messages if message["To"] == "code@example.com"]
-    [code] = re.findall(r"\d{6}", message.get_body(["plain"]).get_content())
+    code = smtp_server.read_last_code("code@example.com")
 
     post_as_user(api, user, "/auth/email/verify", {"email": "code@example.com", "code": code})
 

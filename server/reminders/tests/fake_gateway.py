@@ -1,4 +1,5 @@
 import json
+import time
 from contextlib import contextmanager
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Event, Thread
@@ -13,6 +14,7 @@ class FakeGateway(ThreadingHTTPServer):
         super().__init__(("127.0.0.1", 0), _PushHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.notifications = []
+        self.latency_seconds = 0
         # None closes the connection without a response.
         self.response_status = 200
         self.response_body = {"success": "ok", "counts": 1, "logs": []}
@@ -22,6 +24,10 @@ class FakeGateway(ThreadingHTTPServer):
 
 
 class _PushHandler(BaseHTTPRequestHandler):
+    # Gorush keeps connections open.
+    protocol_version = "HTTP/1.1"
+    disable_nagle_algorithm = True
+
     def do_POST(self):
         request_body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         if self.path != "/api/push":
@@ -29,10 +35,15 @@ class _PushHandler(BaseHTTPRequestHandler):
             return
         self.server.notifications += request_body["notifications"]
         self.server.responses_enabled.wait()
-        if self.server.response_status is not None:
-            self.send_response_only(self.server.response_status)
-            self.end_headers()
-            self.wfile.write(json.dumps(self.server.response_body).encode())
+        time.sleep(self.server.latency_seconds)
+        if self.server.response_status is None:
+            self.close_connection = True
+            return
+        response_body = json.dumps(self.server.response_body).encode()
+        self.send_response_only(self.server.response_status)
+        self.send_header("Content-Length", len(response_body))
+        self.end_headers()
+        self.wfile.write(response_body)
 
 
 @contextmanager
