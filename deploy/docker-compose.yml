@@ -47,8 +47,7 @@ services:
 
   email-worker:
     <<: *worker
-    command: >-
-      celery --app config worker --hostname email@%h --queues email --pool threads --concurrency 8
+    command: celery --app config worker --hostname email@%h --queues email --concurrency 2
 
   beat:
     <<: *server

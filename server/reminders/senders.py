@@ -2,7 +2,7 @@
 
 import logging
 import time
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 from functools import partial
@@ -16,26 +16,29 @@ from reminders.selectors import Reminder, load_reminders
 
 logger = logging.getLogger(__name__)
 
-# Also the number of concurrent requests, and the most pushes that a crashed sender loses.
-PUSH_BATCH_SIZE = 20
+# Also the number of concurrent connections, and the most reminders that a crashed sender loses.
+# A batch shares its queries, which cost more CPU than a send does.
+BATCH_SIZE_BY_CHANNEL = {Channel.PUSH: 20, Channel.EMAIL: 8}
 # A sender frees its worker before the next run, whose senders continue with a current `now`.
 SENDER_TIME_LIMIT_SECONDS = 55
 
 
 def send_push_reminders(*, now: datetime) -> None:
-    send_push = partial(_send_push, get_push_service())
-    with ThreadPoolExecutor(max_workers=PUSH_BATCH_SIZE) as executor:
-        for reminders in _claim_batches(channel=Channel.PUSH, batch_size=PUSH_BATCH_SIZE, now=now):
-            outcomes = list(executor.map(send_push, reminders))
-            record_outcomes(channel=Channel.PUSH, reminders=reminders, outcomes=outcomes, now=now)
+    _send_reminders(partial(_send_push, get_push_service()), channel=Channel.PUSH, now=now)
 
 
 def send_email_reminders(*, now: datetime) -> None:
-    mailer = get_mailer()
-    # With one row for each claim, a hung SMTP connection delays no other email.
-    for reminders in _claim_batches(channel=Channel.EMAIL, batch_size=1, now=now):
-        outcomes = [_send_email(mailer, reminder) for reminder in reminders]
-        record_outcomes(channel=Channel.EMAIL, reminders=reminders, outcomes=outcomes, now=now)
+    _send_reminders(partial(_send_email, get_mailer()), channel=Channel.EMAIL, now=now)
+
+
+def _send_reminders(
+    send_reminder: Callable[[Reminder], Outcome], *, channel: Channel, now: datetime
+) -> None:
+    batch_size = BATCH_SIZE_BY_CHANNEL[channel]
+    with ThreadPoolExecutor(max_workers=batch_size) as executor:
+        for reminders in _claim_batches(channel=channel, batch_size=batch_size, now=now):
+            outcomes = list(executor.map(send_reminder, reminders))
+            record_outcomes(channel=channel, reminders=reminders, outcomes=outcomes, now=now)
 
 
 def _claim_batches(*, channel: Channel, batch_size: int, now: datetime) -> Iterator[list[Reminder]]:

@@ -111,7 +111,7 @@ IOS_BUNDLE_ID = env.str("IOS_BUNDLE_ID", default="app.fukuro.mobile")
 
 # Sender tasks for each reminder run. Match them to the total concurrency of each queue's workers.
 PUSH_SENDER_COUNT = env.int("PUSH_SENDER_COUNT", default=4)
-EMAIL_SENDER_COUNT = env.int("EMAIL_SENDER_COUNT", default=8)
+EMAIL_SENDER_COUNT = env.int("EMAIL_SENDER_COUNT", default=2)
 
 LOGGING = {
     "version": 1,

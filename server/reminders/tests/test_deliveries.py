@@ -23,9 +23,9 @@ def claim_push_deliveries():
     return claim_deliveries(channel=Channel.PUSH, limit=20, now=REMINDER_AT)
 
 
-def count_dispatch_queries(*, user_count):
+def count_dispatch_queries(*, user_count, **overrides):
     for _ in range(user_count):
-        create_user_with_due_task(email=None)
+        create_user_with_due_task(**overrides)
     with CaptureQueriesContext(connection) as queries:
         dispatch_at(REMINDER_AT)
     return len(queries)
@@ -61,7 +61,15 @@ def test_delivery_of_a_crashed_sender_is_not_sent_again(push_service):
 
 
 def test_query_count_does_not_depend_on_the_size_of_a_push_batch():
-    assert count_dispatch_queries(user_count=1) == count_dispatch_queries(user_count=20)
+    query_count = count_dispatch_queries(user_count=1, email=None)
+
+    assert count_dispatch_queries(user_count=20, email=None) == query_count
+
+
+def test_query_count_does_not_depend_on_the_size_of_an_email_batch():
+    query_count = count_dispatch_queries(user_count=1, push_token=None)
+
+    assert count_dispatch_queries(user_count=8, push_token=None) == query_count
 
 
 def test_token_registered_during_a_send_is_not_cleared():
