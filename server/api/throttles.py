@@ -1,6 +1,7 @@
 import logging
 from typing import TYPE_CHECKING
 
+from django.core.cache import caches
 from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle, UserRateThrottle
@@ -14,6 +15,9 @@ logger = logging.getLogger(__name__)
 
 class FailOpenThrottle(SimpleRateThrottle):
     """Allows every request while Redis is down, because sync must work without it."""
+
+    # Under ASGI, the default `cache` proxy gives each request a new backend and Redis connection.
+    cache = caches["default"]
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
         try:

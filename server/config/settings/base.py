@@ -53,7 +53,8 @@ if env.bool("DATABASE_POOL_ENABLED", default=False):
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-        "timeout": 3,
+        # Requests queue here during a burst. The app waits 30 s for a response.
+        "timeout": 10,
     }
 
 TIME_ZONE = "UTC"
