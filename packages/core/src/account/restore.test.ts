@@ -3,6 +3,7 @@ import {
   createSyncedDevice,
   createTestDevice,
   EMAIL,
+  getPendingChangeCount,
   getServerAccount,
   linkEmail,
   listServerChanges,
@@ -187,6 +188,14 @@ describe("restoring the address that the device last had", () => {
 
     expect(device.store.getState().account.userId).toBe("user-1");
     expect(listServerChanges(device, "studySession").map(({ id }) => id)).toContain(session.id);
+  });
+
+  test("counts every record as pending until the restored account has it", async () => {
+    const device = await createDeviceThatLostItsToken();
+
+    await device.account.restore(await requestCode(device));
+
+    expect(getPendingChangeCount(device)).toBe(11);
   });
 
   test("withdraws the offer to restore", async () => {

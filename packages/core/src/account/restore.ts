@@ -1,7 +1,12 @@
 import { isUnauthorized, type Credentials, type EmailCode } from "../api";
 import { applyChanges } from "../records";
 import { createErasedState, type StoreState } from "../store";
-import { fetchPages, runAuthenticated, type SyncDependencies } from "../sync";
+import {
+  assignRecordsToAccount,
+  fetchPages,
+  runAuthenticated,
+  type SyncDependencies,
+} from "../sync";
 
 /** False for the address that this device last had: its records are merged, not replaced. */
 export function wouldReplaceData({ account }: StoreState, email: string): boolean {
@@ -30,8 +35,8 @@ export function createRestore(dependencies: SyncDependencies): (input: EmailCode
 
     await credentialStore.save(current ? [current, credentials] : [credentials]);
     // This commit is the switch: its `userId` selects the new credentials.
-    const state = downloadedState ?? store.getState();
-    const account = { ...state.account, userId: credentials.userId, email, lastEmail: email };
+    const state = assignRecordsToAccount(downloadedState ?? store.getState(), credentials.userId);
+    const account = { ...state.account, email, lastEmail: email };
     const notices = state.notices.filter((notice) => notice.type !== "restoreOffered");
     store.commit({ ...state, account, notices });
     await credentialStore.save([credentials]);

@@ -4,6 +4,7 @@ import type { DeviceLocale } from "../records";
 import { selectPreferences } from "../settings";
 import { addNotice, createErasedState, type Store, type StoreState } from "../store";
 import type { CredentialStore } from "./credential-store";
+import { assignRecordsToAccount } from "./full-upload";
 
 export interface AuthenticationDependencies {
   readonly store: Store;
@@ -47,7 +48,6 @@ export function createStateAfterDeletion(
   return { ...state, account: { ...state.account, deletedUserId } };
 }
 
-/** The cursor stays: the new account refuses it, which makes the device upload every record. */
 async function registerAccount(
   { store, api, credentialStore }: AuthenticationDependencies,
   signal?: AbortSignal,
@@ -61,6 +61,6 @@ async function registerAccount(
       return api.createAccount({ timeZone: "UTC", language }, signal);
     });
   await credentialStore.save([credentials]);
-  store.updateAccount({ userId: credentials.userId });
+  store.commit(assignRecordsToAccount(store.getState(), credentials.userId));
   return credentials;
 }

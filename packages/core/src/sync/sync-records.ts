@@ -1,8 +1,9 @@
 import { hasErrorCode, type ApiClient, type RequestContext } from "../api";
-import { addNotice, enqueueRecords, getRecordKey, listAllChanges } from "../store";
+import { addNotice } from "../store";
 import type { Clock, Store, StoreState } from "../store";
 import { applySyncResult } from "./apply-result";
 import { fetchPages } from "./fetch-pages";
+import { enqueueAllRecords } from "./full-upload";
 import { selectBatch } from "./select-batch";
 import { encodeChange } from "./wire-format";
 
@@ -50,15 +51,6 @@ async function drainQueue(
     });
     batch = selectBatch(store.getState(), maxBatchSize);
   } while (batch.length > 0);
-}
-
-/** The server is a new account or a restored backup, so it may lack any record. */
-function enqueueAllRecords({ tables, queue, account }: StoreState): Partial<StoreState> {
-  return {
-    queue: enqueueRecords(queue, listAllChanges(tables).map(getRecordKey)),
-    rejectedRecords: [],
-    account: { ...account, cursor: null },
-  };
 }
 
 function applyEmail(state: StoreState, email: string | null): StoreState {
