@@ -1,8 +1,8 @@
 import type { StudySession } from "@fukuro/core/records";
-import type { LogDay } from "@fukuro/core/sessions";
+import type { LogDay, LogEntry } from "@fukuro/core/sessions";
 import { useMappingHelper } from "@shopify/flash-list";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,7 +20,6 @@ interface LogDaySectionProps {
 }
 
 export function LogDaySection({ day, onDelete }: LogDaySectionProps): ReactElement {
-  const { t } = useTranslation();
   const { formatDayLabel, formatDuration } = useFormatters();
   // With session ids as keys, a recycled section would remount its rows.
   const { getMappingKey } = useMappingHelper();
@@ -30,18 +29,36 @@ export function LogDaySection({ day, onDelete }: LogDaySectionProps): ReactEleme
       <Section title={formatDayLabel(day.date)} detail={formatDuration(day.totalMinutes)}>
         <ListCard>
           {day.entries.map((entry, index) => (
-            <SwipeRow
+            <DeletableSessionRow
               key={getMappingKey(entry.session.id, index)}
-              label={t("common.delete")}
-              icon={Trash}
-              tone="danger"
-              onSwipe={() => onDelete(entry.session)}
-            >
-              <SessionRow entry={entry} onPress={() => openSessionForm({ id: entry.session.id })} />
-            </SwipeRow>
+              entry={entry}
+              onDelete={onDelete}
+            />
           ))}
         </ListCard>
       </Section>
     </View>
   );
 }
+
+interface DeletableSessionRowProps extends Pick<LogDaySectionProps, "onDelete"> {
+  entry: LogEntry;
+}
+
+/** Memoized, so that a keystroke in the search skips the rows that still match. */
+const DeletableSessionRow = memo(function DeletableSessionRow({
+  entry,
+  onDelete,
+}: DeletableSessionRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SwipeRow
+      label={t("common.delete")}
+      icon={Trash}
+      tone="danger"
+      onSwipe={() => onDelete(entry.session)}
+    >
+      <SessionRow entry={entry} onPress={() => openSessionForm({ id: entry.session.id })} />
+    </SwipeRow>
+  );
+});

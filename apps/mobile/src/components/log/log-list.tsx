@@ -2,12 +2,13 @@ import { deleteSession } from "@fukuro/core/actions";
 import type { StudySession } from "@fukuro/core/records";
 import { type LogDay, selectLogDays } from "@fukuro/core/sessions";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { DeleteSessionSheet } from "~/components/sessions/delete-session-sheet";
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { useSyncRefreshControl } from "~/components/shell/use-sync-refresh-control";
+import { FlashListCell } from "~/components/ui/flash-list-cell";
 import { useSelector } from "~/hooks/use-client";
 import { FLOATING_BUTTON_INSET, SCREEN_GUTTER } from "~/styles/tokens";
 
@@ -22,12 +23,7 @@ interface LogListProps {
   onMaterialChange: (materialId: string | null) => void;
 }
 
-/** Memoized, so that a keystroke renders it only once, with the deferred `query`. */
-export const LogList = memo(function LogList({
-  materialId,
-  query,
-  onMaterialChange,
-}: LogListProps): ReactElement {
+export function LogList({ materialId, query, onMaterialChange }: LogListProps): ReactElement {
   const { dispatch } = useStoreActions();
   const refreshControl = useSyncRefreshControl();
   const days = useSelector(selectLogDays, materialId, query);
@@ -49,6 +45,7 @@ export const LogList = memo(function LogList({
         ref={listRef}
         data={days}
         renderItem={renderDay}
+        CellRendererComponent={FlashListCell}
         keyExtractor={(day) => day.date}
         // By default the list holds its position, which would hide a day added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -72,4 +69,4 @@ export const LogList = memo(function LogList({
       )}
     </>
   );
-});
+}
