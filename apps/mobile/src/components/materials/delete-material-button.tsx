@@ -1,24 +1,19 @@
 import { deleteMaterial } from "@fukuro/core/actions";
-import { selectMaterialSummary } from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useStoreActions } from "~/components/shell/use-store-actions";
-import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { useFinishForm } from "~/components/ui/form-screen";
-import { Text } from "~/components/ui/text";
+import { IconButton } from "~/components/ui/icon-button";
 import { showToast } from "~/components/ui/toast";
-import { useSelector } from "~/hooks/use-client";
 
-/** For a material with sessions, it shows why there is no button. */
 export function DeleteMaterialButton({ material }: { material: Material }): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
   const finishForm = useFinishForm();
-  const sessionCount = useSelector(selectMaterialSummary, material.id)?.sessionCount ?? 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function commitDeletion(): boolean {
@@ -32,20 +27,11 @@ export function DeleteMaterialButton({ material }: { material: Material }): Reac
     return true;
   }
 
-  if (sessionCount > 0) {
-    return (
-      <Text variant="caption" color="foregroundSubtle" className="text-center">
-        {t("materials.delete.unavailable")}
-      </Text>
-    );
-  }
-
   return (
     <>
-      <Button
+      <IconButton
         label={t("materials.delete.label")}
         icon={Trash}
-        variant="dangerLink"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

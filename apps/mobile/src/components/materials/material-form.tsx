@@ -1,5 +1,5 @@
 import { saveMaterial } from "@fukuro/core/actions";
-import { materialFormSchema } from "@fukuro/core/materials";
+import { materialFormSchema, selectMaterialSummary } from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
@@ -9,7 +9,9 @@ import { View } from "react-native";
 
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { FormScreen } from "~/components/ui/form-screen";
+import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
+import { useSelector } from "~/hooks/use-client";
 
 import { ArchiveMaterialCard } from "./archive-material-card";
 import { DeleteMaterialButton } from "./delete-material-button";
@@ -23,6 +25,8 @@ interface MaterialFormProps {
 export function MaterialForm({ material }: MaterialFormProps): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
+  const summary = useSelector(selectMaterialSummary, material?.id ?? "");
+  const hasSessions = summary !== undefined && summary.sessionCount > 0;
   const form = useForm({
     resolver: zodResolver(materialFormSchema),
     defaultValues: { name: material?.name ?? "", type: material?.type ?? "textbook" },
@@ -32,6 +36,7 @@ export function MaterialForm({ material }: MaterialFormProps): ReactElement {
     <FormScreen
       title={material ? t("materials.edit") : t("materials.new")}
       form={form}
+      headerAction={material && !hasSessions && <DeleteMaterialButton material={material} />}
       onSave={(input) => {
         const { isSaved } = dispatch(saveMaterial, { ...input, id: material?.id });
         if (isSaved) showToast({ title: t("materials.saved", { material: input.name }) });
@@ -47,7 +52,11 @@ export function MaterialForm({ material }: MaterialFormProps): ReactElement {
       {material && (
         <View className="gap-3 pt-2">
           <ArchiveMaterialCard material={material} handleSubmit={form.handleSubmit} />
-          <DeleteMaterialButton material={material} />
+          {hasSessions && (
+            <Text variant="caption" color="foregroundSubtle" className="text-center">
+              {t("materials.delete.unavailable")}
+            </Text>
+          )}
         </View>
       )}
     </FormScreen>

@@ -62,7 +62,7 @@ export function TimerDial({ timer }: { timer: TimerState | null }): ReactElement
         variant={size === MAX_RING_SIZE ? "secondary" : "caption"}
         color="foregroundMuted"
         maxFontSizeMultiplier={1.3}
-        className="max-w-[75%] text-center"
+        className="max-w-[75%] pt-0.5 text-center"
       >
         {getCaption()}
       </Text>

@@ -27,7 +27,7 @@ export function TimerDisplay({
   const isPaused = timer !== null && !isTimerRunning(timer);
 
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center px-gutter">
+    <ScrollView contentContainerClassName="grow items-center justify-center px-gutter pb-3">
       {material ? (
         <Chip
           label={material.name}
