@@ -2,6 +2,7 @@ import { selectCoinBalance } from "@fukuro/core/rewards";
 import { selectStudyTotals } from "@fukuro/core/sessions";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Card } from "~/components/ui/card";
 import { Text } from "~/components/ui/text";
@@ -20,13 +21,12 @@ export function LocalDataSummary(): ReactElement {
       <Text variant="caption" color="foregroundMuted">
         {t("account.localData.label")}
       </Text>
-      <Text weight="semibold">
-        {t("account.localData.summary", {
-          count: sessionCount,
-          duration: formatDuration(totalMinutes),
-          coins,
-        })}
-      </Text>
+      {/* Separate texts wrap between the figures, where one Japanese text would break anywhere. */}
+      <View className="flex-row flex-wrap gap-x-1">
+        <Text weight="semibold">{t("account.localData.sessions", { count: sessionCount })} ·</Text>
+        <Text weight="semibold">{formatDuration(totalMinutes)} ·</Text>
+        <Text weight="semibold">{t("account.localData.coins", { coins })}</Text>
+      </View>
     </Card>
   );
 }

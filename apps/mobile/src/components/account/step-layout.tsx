@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconTile } from "~/components/ui/icon-tile";
 import { Text } from "~/components/ui/text";
 
-/** The space kept between the focused input and the keyboard: a two-line error and the button. */
-const KEYBOARD_CLEARANCE = 132;
+/** The space kept between the caret and the keyboard: a two-line error and the button. */
+const KEYBOARD_CLEARANCE = 152;
 
 interface StepLayoutProps {
   icon: LucideIcon;
