@@ -7,6 +7,9 @@ test("the first score", async ({ device, page, context, t, captureScreen }) => {
   await device.getButton(t("scores.empty.add")).click();
   await captureScreen("score-add");
 
+  await page.getByRole("radio", { name: t("scores.tests.EIKEN") }).click();
+  await captureScreen("score-eiken");
+
   await page.getByRole("radio", { name: t("scores.tests.other") }).click();
   await device.getInput(t("scores.form.score")).fill("10001");
   await device.getButton(t("common.save")).click();

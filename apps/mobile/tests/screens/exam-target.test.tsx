@@ -25,7 +25,7 @@ describe("the card", () => {
     ["2027-03-14", "64 days to your exam"],
     ["2027-01-10", "Your exam is tomorrow"],
     ["2027-01-09", "Your exam is today"],
-    ["2027-01-08", "How did your exam go?"],
+    ["2027-01-08", "How was the exam?"],
   ])("of an exam on %s reads %p", async (examDate, expectedTitle) => {
     await openWithTarget("/", { examDate });
 
@@ -35,11 +35,17 @@ describe("the card", () => {
   test.each([
     [{ targetScore: 800 }, "Mar 14 · 85 points to go"],
     [{ targetScore: 700 }, "Mar 14 · Target reached"],
-    [{ testType: "IELTS", targetScore: 7 }, "Mar 14 · IELTS · Target 7.0"],
+    [{ testType: "IELTS", targetScore: 7 }, "Mar 14 · IELTS"],
   ])("of %j reads %p under a TOEIC score of 715", async (target, expectedDetail) => {
     await openWithTarget("/scores", target);
 
     expect(screen.getByText(expectedDetail)).toBeVisible();
+  });
+
+  test("states the target on Home while its test has no score", async () => {
+    await openWithTarget("/", { testType: "IELTS", targetScore: 7 });
+
+    expect(screen.getByText("Mar 14 · Target 7.0")).toBeVisible();
   });
 });
 
@@ -141,7 +147,7 @@ describe("after the exam", () => {
 
     await pressButton("Dismiss exam");
 
-    expect(screen.queryByText("How did your exam go?")).not.toBeOnTheScreen();
+    expect(screen.queryByText("How was the exam?")).not.toBeOnTheScreen();
   });
 
   test("Undo restores a dismissed card", async () => {
@@ -150,6 +156,6 @@ describe("after the exam", () => {
 
     await pressButton("Undo");
 
-    expect(screen.getByText("How did your exam go?")).toBeVisible();
+    expect(screen.getByText("How was the exam?")).toBeVisible();
   });
 });

@@ -157,6 +157,19 @@ describe("editing", () => {
     expect(listScores()).toEqual([]);
   });
 
+  test("Scores stays on a test whose latest score is deleted", async () => {
+    await openForm("Dec 6, 2026", [
+      { takenOn: "2026-03-15" },
+      { takenOn: "2026-06-01", testType: "EIKEN" },
+      { takenOn: "2026-12-06" },
+    ]);
+    await pressButton("Delete score");
+
+    await pressButton("Delete");
+
+    expect(screen.getByText("Mar 15, 2026", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test("a link to a missing score says so", async () => {
     await renderApp({ url: "/score?id=missing" });
 

@@ -35,7 +35,7 @@ export function ExamCountdownCard({
   return (
     <ListCard>
       {countdown.daysLeft > 0 ? (
-        <UpcomingExamRow countdown={countdown} shownTestKey={shownTestKey ?? countdown.testKey} />
+        <UpcomingExamRow countdown={countdown} shownTestKey={shownTestKey} />
       ) : (
         <RecordScoreRow countdown={countdown} />
       )}
@@ -45,7 +45,7 @@ export function ExamCountdownCard({
 
 interface UpcomingExamRowProps {
   countdown: ExamCountdown;
-  shownTestKey: string;
+  shownTestKey?: string;
 }
 
 function UpcomingExamRow({ countdown, shownTestKey }: UpcomingExamRowProps): ReactElement {
@@ -56,9 +56,9 @@ function UpcomingExamRow({ countdown, shownTestKey }: UpcomingExamRowProps): Rea
 
   function getDetail(): string {
     // Under another test's graph, the points to go would seem to belong to that test.
-    if (pointsToGo === null || testKey !== shownTestKey) {
-      const score = formatScore(target, target.targetScore);
-      return `${formatTestName(target)} · ${t("scores.chart.target", { score })}`;
+    if (shownTestKey && shownTestKey !== testKey) return formatTestName(target);
+    if (pointsToGo === null) {
+      return t("scores.chart.target", { score: formatScore(target, target.targetScore) });
     }
     if (pointsToGo === 0) return t("scores.exam.reached");
     return t("scores.exam.pointsToGo", { count: pointsToGo, points: formatNumber(pointsToGo) });

@@ -43,8 +43,8 @@ export function ExamTargetForm({ testKey }: TestRouteParams): ReactElement {
       onSave={(input) => dispatch(setExamTarget, input).isSaved}
     >
       <FormProvider {...form}>
-        <TestScoreFields scoreField="targetScore" scoreLabel={t("scores.exam.targetScore")} />
         <ExamDateField />
+        <TestScoreFields scoreField="targetScore" scoreLabel={t("scores.exam.targetScore")} />
       </FormProvider>
       <Text variant="secondary" color="foregroundMuted">
         {t("scores.exam.description")}
