@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { TimerControls } from "~/components/timer/timer-controls";
 import { TimerDisplay } from "~/components/timer/timer-display";
-import { useDismissOnTimerEnd } from "~/components/timer/use-dismiss-on-timer-end";
 import { useTimer } from "~/components/timer/use-timer";
 import { Screen } from "~/components/ui/screen";
 import { StackHeader } from "~/components/ui/screen-header";
@@ -11,7 +10,6 @@ import { StackHeader } from "~/components/ui/screen-header";
 export default function TimerRoute(): ReactElement {
   const { t } = useTranslation();
   const { timer, material, actions } = useTimer();
-  useDismissOnTimerEnd(timer !== null);
 
   return (
     <Screen>

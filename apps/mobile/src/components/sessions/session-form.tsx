@@ -46,14 +46,16 @@ export function SessionForm({ session, params }: SessionFormProps): ReactElement
       : getInitialSessionValues(store.getState().tables, params, today),
   });
   const { control } = form;
+  const isFromTimer = params.source === "timer";
 
   return (
     <FormScreen
       title={session ? t("sessions.edit") : t("sessions.add")}
       form={form}
       headerAction={session && <DeleteSessionButton session={session} />}
+      getSavedHref={isFromTimer ? () => "/" : undefined}
       onSave={(input) => {
-        const deviceStatePatch = params.source === "timer" ? { timer: null } : undefined;
+        const deviceStatePatch = isFromTimer ? { timer: null } : undefined;
         const outcome = dispatch(saveSession, { ...input, id: session?.id }, deviceStatePatch);
         if (outcome.isSaved) showSaveFeedback(outcome.result, { isNew: !session });
         return outcome.isSaved;

@@ -6,7 +6,7 @@ export type SessionRouteParams = {
   materialId?: string;
   studyDate?: string;
   minutes?: string;
-  /** With `timer`, saving also clears the timer. */
+  /** With `timer`, saving also clears the timer and returns to Home. */
   source?: "timer";
 };
 

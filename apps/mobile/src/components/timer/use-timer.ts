@@ -7,6 +7,7 @@ import {
   startTimer,
   type TimerState,
 } from "@fukuro/core/timer";
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { openSessionForm } from "~/components/sessions/session-route";
@@ -65,6 +66,10 @@ export function useTimer(): TimerController {
     });
   }
 
+  function handleDiscard(): void {
+    if (saveTimer(null)) router.dismissTo("/");
+  }
+
   return {
     timer,
     material,
@@ -74,7 +79,7 @@ export function useTimer(): TimerController {
       onPause: (currentTimer) => saveTimer(pauseTimer(currentTimer, clock.now())),
       onResume: (currentTimer) => saveTimer(resumeTimer(currentTimer, clock.now())),
       onFinish: handleFinish,
-      onDiscard: () => saveTimer(null),
+      onDiscard: handleDiscard,
     },
   };
 }
