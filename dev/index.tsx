@@ -9,8 +9,12 @@ import { AppRoot } from "~/app-root";
 import { createDevServices } from "./dev-services";
 import { readLaunchOptions } from "./launch-options";
 import { loadPreviewFonts } from "./preview-fonts";
+import { suppressClickAfterDrag } from "./preview-gestures";
 
-if (Platform.OS === "web") loadPreviewFonts();
+if (Platform.OS === "web") {
+  loadPreviewFonts();
+  suppressClickAfterDrag();
+}
 
 const services = createDevServices(readLaunchOptions());
 
