@@ -32,20 +32,18 @@ test("records that the server rejects", async ({ device, page, t, captureScreen 
     route.continue({ postData: route.request().postData()?.replace("Podcast", "") }),
   );
   await device.launchApp({ path: "/log" });
-  for (const [name, minutes] of [
-    ["TOEIC", "10"],
-    ["Podcast", "30"],
-  ] as const) {
-    await device.getButton(t("sessions.add")).click();
-    await page.getByRole("radio", { name: t("materials.new") }).click();
-    await device.getInput(t("materials.name.label")).fill(name);
-    await device.getInput(t("sessions.minutes")).fill(minutes);
-    await device.getButton(t("common.save")).click();
-    await device.closeSheetWith(t("common.continue"));
-  }
-  await device.getText(t("common.notBackedUp")).first().waitFor();
-  await captureScreen("log-not-backed-up");
-
   await device.getButton(t("materials.title")).click();
+  await device.getButton(t("materials.new")).first().click();
+  await device.getInput(t("materials.name.label")).fill("Podcast");
+  await device.getButton(t("common.save")).click();
+  await device.getText(t("common.notBackedUp")).waitFor();
   await captureScreen("materials-not-backed-up");
+
+  await device.getButton(t("common.back")).click();
+  await device.closeSheetWith(t("common.close"));
+  await device.getButton(t("sessions.add")).click();
+  await device.getButton(t("common.save")).click();
+  await device.closeSheetWith(t("common.continue"));
+  await device.closeSheetWith(t("common.close"));
+  await captureScreen("log-not-backed-up");
 });
