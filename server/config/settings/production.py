@@ -1,5 +1,6 @@
 """The default settings, read from the environment. docs/deployment.md lists the variables."""
 
+import os
 from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
@@ -16,10 +17,12 @@ REQUIRED_VARIABLES = [
     "REDIS_URL",
     "SECRET_KEY",
 ]
-if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
+if missing_variables := [name for name in REQUIRED_VARIABLES if not os.environ.get(name)]:
     raise ImproperlyConfigured(f"Missing environment variables: {', '.join(missing_variables)}")
 
-SECRET_KEY = env.str("SECRET_KEY")
+# Secrets bypass `env`, which reads a value that starts with `$` as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
+EMAIL_HOST_PASSWORD = os.environ.get("EMAIL_HOST_PASSWORD", "")
 
 PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
 if not PUBLIC_URL.startswith("https://"):
@@ -60,11 +63,10 @@ CELERY_BROKER_URL = REDIS_URL
 MAILER = "accounts.mailer.SmtpMailer"
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
 EMAIL_HOST = env.str("EMAIL_HOST")
-EMAIL_PORT = env.int("EMAIL_PORT", default=587)
 EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", default="")
-EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
 EMAIL_USE_SSL = env.bool("EMAIL_USE_SSL", default=False)
 EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=not EMAIL_USE_SSL)
+EMAIL_PORT = env.int("EMAIL_PORT", default=465 if EMAIL_USE_SSL else 587)
 EMAIL_TIMEOUT = 10
 
 PUSH_SERVICE = "reminders.gorush.GorushPushService"

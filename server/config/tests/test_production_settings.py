@@ -3,6 +3,7 @@ import secrets
 import subprocess
 import sys
 
+import pytest
 from django.conf import settings
 
 ENVIRONMENT = {
@@ -17,15 +18,24 @@ ENVIRONMENT = {
 }
 
 
-def run_deployment_check(**overrides):
-    """Run `check --deploy`, which connects to none of the services in the environment."""
+def run_python(*arguments, **overrides):
     return subprocess.run(
-        [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+        [sys.executable, *arguments],
         cwd=settings.BASE_DIR,
         env=os.environ | ENVIRONMENT | overrides,
         capture_output=True,
         text=True,
     )
+
+
+def run_deployment_check(**overrides):
+    """Run `check --deploy`, which connects to none of the services in the environment."""
+    return run_python("manage.py", "check", "--deploy", "--fail-level", "WARNING", **overrides)
+
+
+def read_setting(name, **overrides):
+    script = f"from django.conf import settings; print(settings.{name}, end='')"
+    return run_python("-c", script, **overrides).stdout
 
 
 def test_deployment_check_is_clean():
@@ -47,3 +57,12 @@ def test_startup_refuses_a_public_url_without_tls():
 
     assert result.returncode == 1
     assert "PUBLIC_URL must start with https://" in result.stderr
+
+
+@pytest.mark.parametrize("name", ["SECRET_KEY", "EMAIL_HOST_PASSWORD"])
+def test_secret_may_start_with_a_dollar_sign(name):
+    assert read_setting(name, **{name: "$ecret"}) == "$ecret"
+
+
+def test_implicit_tls_defaults_to_port_465():
+    assert read_setting("EMAIL_PORT", EMAIL_USE_SSL="true") == "465"
