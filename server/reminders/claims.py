@@ -9,7 +9,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from accounts.models import User
-from accounts.reminder_times import compute_next_reminder_at, compute_reminder_at
+from accounts.reminder_times import compute_next_reminder_at, find_due_reminder_date
 from reminders.models import Channel, ReminderDelivery
 from reminders.selectors import get_recipient
 
@@ -63,18 +63,21 @@ def claim_user_batch(*, users: QuerySet[User], now: datetime) -> int:
 
 def _build_deliveries(*, user: User, now: datetime) -> list[ReminderDelivery]:
     zone = ZoneInfo(user.preferences.time_zone)
-    today = now.astimezone(zone).date()
-    reminder_at = compute_reminder_at(
-        time_zone=zone.key, reminder_time=user.preferences.reminder_time, local_date=today
+    local_date = find_due_reminder_date(
+        time_zone=zone.key, reminder_time=user.preferences.reminder_time, now=now
     )
-    if now < reminder_at:
+    if local_date is None:
         # The run is so late that the missed reminder belongs to an earlier day.
         return []
 
-    expires_at = datetime.combine(today + timedelta(days=1), time.min, zone)
+    tomorrow = now.astimezone(zone).date() + timedelta(days=1)
     return [
         ReminderDelivery(
-            user=user, local_date=today, channel=channel, next_attempt_at=now, expires_at=expires_at
+            user=user,
+            local_date=local_date,
+            channel=channel,
+            next_attempt_at=now,
+            expires_at=datetime.combine(tomorrow, time.min, zone),
         )
         for channel in Channel
         if get_recipient(user=user, channel=channel)

@@ -27,7 +27,7 @@ class ReminderDelivery(models.Model):
     channel = models.CharField(max_length=16, choices=Channel)
     status = models.CharField(max_length=16, choices=DeliveryStatus, default=DeliveryStatus.PENDING)
     next_attempt_at = models.DateTimeField()
-    # The end of `local_date` in the user's time zone.
+    # The first midnight after the reminder time, in the user's time zone.
     expires_at = models.DateTimeField()
 
     class Meta:

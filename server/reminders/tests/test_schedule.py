@@ -148,6 +148,17 @@ def test_time_in_a_dst_transition_sends_once(
     assert push_times == [datetime.fromisoformat(expected_push_time)]
 
 
+def test_time_in_a_dst_gap_that_ends_at_midnight_sends_once(push_service):
+    user = create_subscribed_user(
+        preferences__time_zone="America/Nuuk", preferences__reminder_time=time(23, 30)
+    )
+    ReviewTaskFactory(user=user, due_date=date(2027, 3, 27))
+
+    push_times = collect_push_times(push_service, start=datetime(2027, 3, 28, 0, 0, tzinfo=UTC))
+
+    assert push_times == [datetime.fromisoformat("2027-03-28T00:30-01:00")]
+
+
 def test_one_run_claims_every_batch_of_users(push_service, monkeypatch):
     monkeypatch.setattr(claims, "USER_BATCH_SIZE", 2)
     for _ in range(5):
