@@ -18,9 +18,10 @@ def validate_time_zone(name: str) -> None:
         raise serializers.ValidationError("The value must be an IANA time zone name.")
 
 
-def normalize_width(text: str) -> str:
-    """Convert the full-width characters of a Japanese keyboard to ASCII."""
-    return unicodedata.normalize("NFKC", text)
+def normalize_typed_text(text: str) -> str:
+    """Convert full-width characters to ASCII, and drop the invisible ones of pasted text."""
+    characters = (character for character in text if unicodedata.category(character) != "Cf")
+    return unicodedata.normalize("NFKC", "".join(characters)).strip()
 
 
 class TimeZoneField(TextField):
@@ -29,12 +30,14 @@ class TimeZoneField(TextField):
 
 class EmailAddressField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return normalize_width(super().to_internal_value(data)).lower()
+        return normalize_typed_text(super().to_internal_value(data)).lower()
 
 
 class CodeField(serializers.RegexField):
+    default_error_messages = {"invalid": f"The code must be {CODE_LENGTH} digits."}
+
     def to_internal_value(self, data: Any) -> str:
-        return normalize_width(super().to_internal_value(data))
+        return normalize_typed_text(super().to_internal_value(data))
 
 
 class CreateAccountRequestSerializer(CamelCaseSerializer):

@@ -31,6 +31,12 @@ def test_full_width_code_and_padded_address_are_accepted(api_client, monkeypatch
     assert User.objects.get().email == "learner@example.com"
 
 
+def test_malformed_code_gets_a_field_error_that_names_the_format(api_client):
+    response = verify_email(api_client, "12345")
+
+    assert response.json()["fields"] == {"code": ["The code must be 6 digits."]}
+
+
 def test_wrong_code_gets_invalid_code(api_client):
     code = receive_code(api_client)
 

@@ -17,8 +17,13 @@ from accounts.tests.clients import (
 from accounts.tests.factories import UserFactory
 
 
-def test_code_is_sent_to_the_normalized_address(api_client, mailer):
-    request_code(api_client, "\u3000Ｌearner＠Example.com ")
+@pytest.mark.parametrize(
+    "typed_email",
+    ["\u3000Ｌearner＠Example.com ", "learner@example.com\u200b"],
+    ids=["full-width", "zero-width space"],
+)
+def test_code_is_sent_to_the_normalized_address(api_client, mailer, typed_email):
+    request_code(api_client, typed_email)
 
     assert [email.to for email in mailer.emails] == ["learner@example.com"]
 

@@ -9,6 +9,18 @@ describe("the email form", () => {
     },
   );
 
+  it("drops the invisible characters of a pasted address", () => {
+    const email = "\u202alearner@example.com\u202c \u200b";
+
+    expect(emailFormSchema.parse({ email })).toEqual({ email: "learner@example.com" });
+  });
+
+  it("reads a Japanese keyboard's long vowel mark as a hyphen", () => {
+    const email = "ｔａｒｏーｙ＠ｅｘａｍｐｌｅ。ｃｏｍ";
+
+    expect(emailFormSchema.parse({ email })).toEqual({ email: "taro-y@example.com" });
+  });
+
   it("accepts a plus tag and a subdomain", () => {
     expect(getFormErrors(emailFormSchema, { email: "a.b+toeic@mail.example.co.jp" })).toEqual({});
   });

@@ -5,17 +5,26 @@ export const MAX_NAME_LENGTH = 40;
 /** NUL and unpaired surrogates, which the server cannot store. */
 const UNSUPPORTED_CHARACTER = /[\0\ud800-\udfff]/u;
 
+/** Zero-width characters and direction marks, which copying from a page or a contact can add. */
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 /** The length of `text` as every limit counts it, here and on the server. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
 /**
- * Converts a number, code or email address from a Japanese keyboard to ASCII. That keyboard's
- * period and comma keys type 。 and 、, which NFKC leaves as they are.
+ * Converts a typed or pasted number, code or email address to ASCII. A Japanese keyboard's period,
+ * comma and hyphen keys type 。, 、 and ー, which NFKC leaves as they are.
  */
 export function normalizeTypedText(text: string): string {
-  return text.normalize("NFKC").replaceAll("。", ".").replaceAll("、", ",").trim();
+  return text
+    .normalize("NFKC")
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replaceAll("。", ".")
+    .replaceAll("、", ",")
+    .replaceAll("ー", "-")
+    .trim();
 }
 
 /** The form in which names and notes are compared: without case, width or smart punctuation. */
