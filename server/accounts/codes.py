@@ -74,7 +74,7 @@ def restore_account(*, user: User, email: str, code: str, now: datetime) -> User
             raise AccountNotFoundError from None
 
 
-def delete_expired_rows(*, now: datetime) -> None:
+def delete_expired_codes_and_quotas(*, now: datetime) -> None:
     EmailCode.objects.filter(expires_at__lte=now).delete()
     AddressQuota.objects.filter(expires_at__lte=now).delete()
 

@@ -1,6 +1,7 @@
+from http import HTTPStatus
+
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -33,7 +34,7 @@ class CreateAccountView(APIView):
         """Create an anonymous account."""
         body = CreateAccountRequestSerializer.parse(request.data)
         user = create_account(**body, now=timezone.now())
-        return Response(CredentialsSerializer(user.auth_token).data, status.HTTP_201_CREATED)
+        return Response(CredentialsSerializer(user.auth_token).data, status=HTTPStatus.CREATED)
 
 
 class AccountView(APIView):
@@ -46,13 +47,13 @@ class AccountView(APIView):
         """Set or withdraw the push token. Setting it clears it from any other account."""
         body = UpdateAccountRequestSerializer.parse(request.data)
         set_push_token(user_id=get_request_user(request).pk, **body)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
     @extend_schema(operation_id="deleteAccount", responses={204: None, **describe_errors(401)})
     def delete(self, request: Request) -> Response:
         """Delete the account and all of its records."""
         delete_account(user_id=get_request_user(request).pk)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class EmailCodeView(APIView):
@@ -69,7 +70,7 @@ class SendCodeView(EmailCodeView):
         """Email a one-time code. Known and unknown addresses get the same response."""
         body = SendCodeRequestSerializer.parse(request.data)
         send_code(user_id=get_request_user(request).pk, **body, now=timezone.now())
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class VerifyEmailView(EmailCodeView):
@@ -82,7 +83,7 @@ class VerifyEmailView(EmailCodeView):
         """Link the address to the caller's account, in place of any previous address."""
         body = RedeemCodeRequestSerializer.parse(request.data)
         link_email(user=get_request_user(request), **body, now=timezone.now())
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class RestoreAccountView(EmailCodeView):

@@ -22,7 +22,7 @@ logger = logging.getLogger(__name__)
 
 RUN_INTERVAL_SECONDS = 60
 
-# Runs take turns, so a request never returns while another run is still sending its reminder.
+# Serializes runs, so a request never returns while another run is still sending its reminder.
 run_lock = Lock()
 
 

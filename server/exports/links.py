@@ -36,5 +36,5 @@ def build_download_path(*, user: User, dataset_name: str, now: datetime) -> str:
 
 
 def parse_download_token(token: str) -> DownloadLink:
-    """Return the link in `token`, also if it has expired, or raise `BadSignature`."""
+    """Return the link in `token`, even if it has expired, or raise `BadSignature`."""
     return DownloadLink(**Signer(salt=SIGNATURE_SALT).unsign_object(token))

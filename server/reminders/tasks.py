@@ -8,7 +8,7 @@ from reminders.claims import claim_due_reminders
 from reminders.deliveries import delete_old_deliveries, expire_deliveries
 from reminders.senders import send_email_reminders, send_push_reminders
 
-# A sender task names no rows, and each run enqueues new ones, so a dropped task strands nothing.
+# Sender tasks carry no row ids and each run enqueues new ones, so an expired task loses nothing.
 SENDER_EXPIRY_SECONDS = 60
 
 

@@ -42,7 +42,7 @@ def _find_capped_ids(user: User, entries: list[CoinEntry]) -> list[str]:
 
 def _find_unaffordable_ids(user: User, entries: list[CoinEntry]) -> list[str]:
     purchases = [entry for entry in entries if entry.reason == CoinReason.PURCHASE]
-    # The sum reads the account's whole history, so only a purchase pays for it.
+    # The sum reads the account's whole history, so it is computed only for a purchase.
     if not purchases:
         return []
     balance = CoinEntry.objects.filter(user=user).aggregate(sum=Sum("amount", default=0))["sum"]

@@ -4,12 +4,7 @@ import pytest
 
 from accounts.models import AddressQuota, EmailCode, User
 from accounts.tasks import purge_expired_codes
-from accounts.tests.clients import (
-    EMAIL,
-    create_api_client,
-    get_error,
-    request_code,
-)
+from accounts.tests.clients import EMAIL, create_api_client, get_error, request_code
 from accounts.tests.factories import UserFactory
 
 pytestmark = pytest.mark.django_db

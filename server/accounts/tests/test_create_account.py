@@ -4,10 +4,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from accounts.models import User
-from sync.tests.factories import (
-    build_preferences,
-    build_profile,
-)
+from sync.tests.factories import build_preferences, build_profile
 from sync.tests.fake_device import get_stored_changes
 
 pytestmark = pytest.mark.django_db

@@ -16,9 +16,7 @@ from accounts.tests.clients import (
 )
 from accounts.tests.factories import UserFactory
 from api.errors import AccountDeletedError
-from sync.tests.factories import (
-    build_history,
-)
+from sync.tests.factories import build_history
 from sync.tests.fake_device import FakeDevice, get_stored_changes
 
 

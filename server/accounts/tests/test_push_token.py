@@ -3,10 +3,7 @@ from functools import partial
 import pytest
 
 from accounts.models import User
-from accounts.tests.clients import (
-    create_api_client,
-    get_error,
-)
+from accounts.tests.clients import create_api_client, get_error
 from accounts.tests.factories import UserFactory
 from accounts.tests.parallel import run_in_parallel
 

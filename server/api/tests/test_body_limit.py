@@ -1,9 +1,7 @@
 import httpx
 import pytest
 
-from accounts.tests.clients import (
-    get_error,
-)
+from accounts.tests.clients import get_error
 from config.asgi import application
 
 MAX_BYTE_COUNT = 2_621_440

@@ -2,9 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 
-from accounts.tests.clients import (
-    get_error,
-)
+from accounts.tests.clients import get_error
 
 
 @pytest.mark.parametrize("path", ["/unknown", "/health/"])

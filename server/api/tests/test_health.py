@@ -2,9 +2,7 @@ from unittest.mock import Mock
 
 from django.db import OperationalError, connection
 
-from accounts.tests.clients import (
-    get_error,
-)
+from accounts.tests.clients import get_error
 
 
 def test_health_needs_no_token(db, client):

@@ -4,15 +4,8 @@ from unittest.mock import Mock
 import pytest
 
 from accounts.mailer import MailError
-from accounts.tests.clients import (
-    EMAIL,
-    request_code,
-    restore_account,
-    verify_email,
-)
-from sync.tests.factories import (
-    build_score,
-)
+from accounts.tests.clients import EMAIL, request_code, restore_account, verify_email
+from sync.tests.factories import build_score
 from sync.tests.fake_device import FakeDevice
 
 NOTE = "private note"

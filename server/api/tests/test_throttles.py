@@ -6,13 +6,9 @@ from redis import RedisError
 from rest_framework.test import APIClient
 from rest_framework.throttling import SimpleRateThrottle
 
-from accounts.tests.clients import (
-    create_api_client,
-    get_error,
-    request_code,
-    verify_email,
-)
+from accounts.tests.clients import create_api_client, get_error, request_code, verify_email
 from accounts.tests.factories import UserFactory
+from api.throttles import AccountThrottle
 from sync.tests.fake_device import FakeDevice
 
 pytestmark = pytest.mark.django_db
@@ -73,6 +69,6 @@ def test_account_rate_is_not_shared_by_the_accounts_of_an_ip_address(user, set_r
 
 
 def test_sync_succeeds_while_the_cache_is_down(user, monkeypatch):
-    monkeypatch.setattr(SimpleRateThrottle, "cache", Mock(get=Mock(side_effect=RedisError)))
+    monkeypatch.setattr(AccountThrottle, "cache", Mock(get=Mock(side_effect=RedisError)))
 
     assert FakeDevice(user).post_changes().status_code == 200

@@ -1,7 +1,5 @@
 from accounts.mailer import Email
-from accounts.tests.clients import (
-    EMAIL,
-)
+from accounts.tests.clients import EMAIL
 
 MESSAGE = Email(to=EMAIL, subject="Your code", text_body="<b>012345</b>", html_body="")
 

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -7,6 +6,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from accounts.models import User
+from accounts.tests.parallel import run_in_parallel
 from reminders.claims import claim_due_reminders
 from reminders.deliveries import Outcome, claim_deliveries, record_outcomes
 from reminders.models import Channel, ReminderDelivery
@@ -31,19 +31,12 @@ def count_dispatch_queries(*, user_count, **overrides):
     return len(queries)
 
 
-def dispatch_in_thread(_thread_index):
-    try:
-        dispatch_reminders()
-    finally:
-        connection.close()
-
-
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_runs_send_each_reminder_once(push_service, mailer):
     users = [create_user_with_due_task() for _ in range(50)]
 
-    with time_machine.travel(REMINDER_AT), ThreadPoolExecutor(4) as executor:
-        list(executor.map(dispatch_in_thread, range(4)))
+    with time_machine.travel(REMINDER_AT):
+        run_in_parallel(*[dispatch_reminders] * 4)
 
     assert sorted(push.token for push in push_service.pushes) == sorted(
         user.push_token for user in users
@@ -58,6 +51,15 @@ def test_delivery_of_a_crashed_sender_is_not_sent_again(push_service):
     dispatch_at(REMINDER_AT + timedelta(minutes=1))
 
     assert push_service.pushes == []
+
+
+def test_sender_at_its_time_limit_leaves_the_delivery_pending(monkeypatch):
+    monkeypatch.setattr("reminders.senders.SENDER_TIME_LIMIT_SECONDS", 0)
+    create_user_with_due_task(email=None)
+
+    dispatch_at(REMINDER_AT)
+
+    assert ReminderDelivery.objects.get().status == "pending"
 
 
 def test_query_count_does_not_depend_on_the_size_of_a_push_batch():

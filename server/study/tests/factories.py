@@ -4,7 +4,7 @@ import factory
 from factory.django import DjangoModelFactory
 
 from accounts.tests.factories import UserFactory
-from study.models import CoinEntry, Material, OwnedItem, ReviewTask, ScoreRecord, StudySession
+from study.models import Material, ReviewTask, ScoreRecord, StudySession
 
 CREATED_AT = datetime(2027, 1, 8, 3, 0, tzinfo=UTC)
 
@@ -57,23 +57,3 @@ class ScoreRecordFactory(SyncedRecordFactory):
     score = 620
     taken_on = date(2027, 1, 8)
     note = ""
-
-
-class CoinEntryFactory(SyncedRecordFactory):
-    class Meta:
-        model = CoinEntry
-
-    client_id = factory.LazyAttribute(lambda entry: f"{entry.reason}:{entry.ref_id}")
-    amount = 10
-    reason = "session"
-    ref_id = factory.Faker("uuid4")
-    earned_on = date(2027, 1, 8)
-    created_at = CREATED_AT
-
-
-class OwnedItemFactory(SyncedRecordFactory):
-    class Meta:
-        model = OwnedItem
-
-    client_id = "first-step"
-    acquired_at = CREATED_AT

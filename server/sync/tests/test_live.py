@@ -8,9 +8,7 @@ from channels.layers import get_channel_layer
 from redis import RedisError
 
 from config.asgi import application
-from sync.tests.factories import (
-    build_material,
-)
+from sync.tests.factories import build_material
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

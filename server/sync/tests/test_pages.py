@@ -1,12 +1,7 @@
 import pytest
 
 from accounts.tests.clients import get_error
-from sync.tests.factories import (
-    EARLIER,
-    build_history,
-    build_material,
-    edit_change,
-)
+from sync.tests.factories import EARLIER, build_history, build_material, edit_change
 from sync.tests.fake_device import get_stored_changes
 
 

@@ -2,11 +2,7 @@ from datetime import UTC, datetime
 
 from accounts.models import User
 from sync.services import disable_email_reminders
-from sync.tests.factories import (
-    LATER,
-    NOW,
-    build_preferences,
-)
+from sync.tests.factories import LATER, NOW, build_preferences
 
 
 def get_next_reminder_at(user):

@@ -3,10 +3,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from accounts.tests.factories import UserFactory
-from sync.tests.factories import (
-    build_history,
-    edit_change,
-)
+from sync.tests.factories import build_history, edit_change
 from sync.tests.fake_device import FakeDevice
 
 pytestmark = pytest.mark.django_db

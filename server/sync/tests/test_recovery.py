@@ -6,12 +6,7 @@ from django.db import OperationalError
 
 from accounts.models import User
 from accounts.tests.factories import UserFactory
-from sync.tests.factories import (
-    build_history,
-    build_purchase,
-    build_session_rewards,
-    edit_change,
-)
+from sync.tests.factories import build_history, build_purchase, build_session_rewards, edit_change
 from sync.tests.fake_device import FakeDevice, get_stored_changes
 
 
