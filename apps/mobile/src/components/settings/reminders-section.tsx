@@ -1,17 +1,13 @@
-import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
 import Clock from "lucide-react-native/icons/clock";
 import Mail from "lucide-react-native/icons/mail";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "~/components/ui/button";
 import { ListCard } from "~/components/ui/list-card";
 import { Section } from "~/components/ui/section";
 import { useStoreState } from "~/hooks/use-client";
-import { usePushPermission } from "~/hooks/use-push-permission";
-import { useServices } from "~/hooks/use-services";
 
+import { PushReminderRow } from "./push-reminder-row";
 import { ReminderTimeSheet } from "./reminder-time-sheet";
 import { SettingsRow, SettingsSwitchRow } from "./settings-row";
 import { usePreferences } from "./use-preferences";
@@ -50,41 +46,6 @@ function ReminderTimeRow(): ReactElement {
         />
       )}
     </>
-  );
-}
-
-function PushReminderRow(): ReactElement {
-  const { t } = useTranslation();
-  const { push } = useServices();
-  const { data: permission, refetch: refetchPermission } = usePushPermission();
-  const [{ pushEnabled }, savePreferences] = usePreferences();
-
-  if (permission === "denied") {
-    return (
-      <SettingsRow
-        icon={BellOff}
-        title={t("settings.push.title")}
-        subtitle={t("settings.push.denied")}
-        subtitleColor="coin"
-        action={
-          <Button
-            label={t("settings.push.openSettings")}
-            variant="secondary"
-            shape="pill"
-            onPress={() => void push.openSettings().then(() => refetchPermission())}
-          />
-        }
-      />
-    );
-  }
-
-  return (
-    <SettingsSwitchRow
-      icon={Bell}
-      title={t("settings.push.title")}
-      value={pushEnabled}
-      onChange={(value) => savePreferences({ pushEnabled: value })}
-    />
   );
 }
 
