@@ -35,7 +35,7 @@ export function createRestore(dependencies: SyncDependencies): (input: EmailCode
 
     await credentialStore.save(current ? [current, credentials] : [credentials]);
     // This commit is the switch: its `userId` selects the new credentials.
-    const state = assignRecordsToAccount(downloadedState ?? store.getState(), credentials.userId);
+    const state = downloadedState ?? assignRecordsToAccount(store.getState(), credentials.userId);
     const account = { ...state.account, email, lastEmail: email };
     const notices = state.notices.filter((notice) => notice.type !== "restoreOffered");
     store.commit({ ...state, account, notices });
@@ -62,6 +62,6 @@ async function downloadState(
   return {
     ...state,
     tables: applyChanges(state.tables, changes),
-    account: { ...state.account, cursor, lastSyncedAt: clock.now() },
+    account: { ...state.account, userId: credentials.userId, cursor, lastSyncedAt: clock.now() },
   };
 }
