@@ -7,6 +7,7 @@ import { NotBackedUpMark } from "~/components/shell/not-backed-up-mark";
 import { ListRow } from "~/components/ui/list-row";
 import { Text } from "~/components/ui/text";
 import { useFormatters } from "~/hooks/use-formatters";
+import { MINUTES_PER_HOUR } from "~/lib/formatters";
 
 import { ScoreChangeBadge } from "./score-change-badge";
 import { openScoreForm } from "./score-routes";
@@ -14,7 +15,8 @@ import { useScoreFormatters } from "./use-score-formatters";
 
 /** From ten hours on, a duration is shown in whole hours. */
 function roundLongDuration(minutes: number): number {
-  return minutes < 600 ? minutes : Math.round(minutes / 60) * 60;
+  const hours = minutes / MINUTES_PER_HOUR;
+  return hours < 10 ? minutes : Math.round(hours) * MINUTES_PER_HOUR;
 }
 
 interface ScoreRowProps {
