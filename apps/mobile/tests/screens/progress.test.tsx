@@ -45,6 +45,14 @@ describe("the statistics", () => {
     );
   });
 
+  test("show whole hours from 100 hours, beside the exact minutes", async () => {
+    const studySession = Array.from({ length: 11 }, () => buildSession({ minutes: 599 }));
+
+    await renderProgress(buildTables({ material: [buildMaterial()], studySession }));
+
+    expect(screen.getByLabelText("Total study time: 109 h. 6,589 minutes")).toBeVisible();
+  });
+
   test("count the recorded days, and those of the last 30", async () => {
     await renderProgress(buildStudyLog({ "2026-12-10": 5, "2026-12-11": 5, "2027-01-09": 5 }));
 
@@ -116,7 +124,7 @@ describe("the review card", () => {
   test("shows no rate before a review has come due", async () => {
     await renderProgress(buildReviewLog([{ dueDate: "2027-01-10" }]));
 
-    expect(screen.getByText("No reviews have come due")).toBeVisible();
+    expect(screen.getByText("No reviews due yet")).toBeVisible();
     expect(screen.queryByText(/%$/)).not.toBeOnTheScreen();
   });
 });

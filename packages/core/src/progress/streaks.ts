@@ -9,7 +9,7 @@ export interface Streak extends DateRange {
 }
 
 /** The fewest days without a session that count as a gap. */
-export const STUDY_GAP_DAYS = 7;
+const STUDY_GAP_DAYS = 7;
 
 /**
  * The streak that reaches today, or yesterday while today has no session. After a flight east over

@@ -28,7 +28,7 @@ export type AvatarId = keyof typeof AVATAR_PRICES;
 /** Cheapest first. */
 export const AVATAR_IDS: readonly AvatarId[] = Object.keys(AVATAR_PRICES).filter(isAvatarId);
 
-export const DEFAULT_AVATAR_ID: AvatarId = "owl";
+const DEFAULT_AVATAR_ID: AvatarId = "owl";
 
 export interface AvatarItem {
   readonly id: AvatarId;

@@ -36,7 +36,10 @@ export function CalendarCard(): ReactElement {
         month={month}
         minMonth={getYearMonth(EARLIEST_DATE)}
         maxMonth={minutesByDate.has(tomorrow) ? getYearMonth(tomorrow) : currentMonth}
-        subtitle={`${t("progress.days", { count: recordedDayCount })} · ${formatDuration(totalMinutes)}`}
+        subtitle={t("progress.monthSummary", {
+          count: recordedDayCount,
+          duration: formatDuration(totalMinutes),
+        })}
         onMonthChange={(nextMonth) => setPickedMonth(nextMonth === currentMonth ? null : nextMonth)}
         renderDay={(date) => (
           <CalendarDay

@@ -20,7 +20,7 @@ export function StatCard({ label, value, detail, trailing }: StatCardProps): Rea
       role="group"
       aria-label={t("progress.stats.label", { label, value, detail })}
       hasPadding={false}
-      className="flex-1 gap-px px-3.5 py-3"
+      className="flex-1 gap-px py-3 pl-3.5 pr-1.5"
     >
       <Text variant="caption" color="foregroundSubtle">
         {label}

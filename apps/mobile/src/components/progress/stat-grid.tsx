@@ -14,8 +14,16 @@ import { Icon } from "~/components/ui/icon";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
 import { useToday } from "~/hooks/use-today";
+import { MINUTES_PER_HOUR } from "~/lib/formatters";
 
 import { StatCard } from "./stat-card";
+
+const MIN_TRUNCATED_MINUTES = 100 * MINUTES_PER_HOUR;
+
+/** A long total shows whole hours, so that it fits one line. The card's detail stays exact. */
+function truncateLongTotal(minutes: number): number {
+  return minutes < MIN_TRUNCATED_MINUTES ? minutes : minutes - (minutes % MINUTES_PER_HOUR);
+}
 
 export function StatGrid(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +39,7 @@ export function StatGrid(): ReactElement {
       <View className="flex-row gap-2">
         <StatCard
           label={t("progress.stats.totalTime")}
-          value={formatDuration(totalMinutes)}
+          value={formatDuration(truncateLongTotal(totalMinutes))}
           detail={t("progress.minutes", { count: totalMinutes })}
         />
         <StatCard

@@ -9,12 +9,14 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useIsCompact } from "~/hooks/use-is-compact";
 import { SPRING_CONFIG } from "~/styles/tokens";
 
 import { Avatar } from "./avatar";
 import { Confetti } from "./confetti";
 
 const AVATAR_SIZE = 152;
+const COMPACT_AVATAR_SIZE = 128;
 const BOUNCE_START_SCALE = 0.8;
 const SHRINK_DURATION_MS = 90;
 
@@ -25,6 +27,7 @@ interface AvatarPreviewProps {
 }
 
 export function AvatarPreview({ avatarId, isCelebrating }: AvatarPreviewProps): ReactElement {
+  const size = useIsCompact() ? COMPACT_AVATAR_SIZE : AVATAR_SIZE;
   const scale = useSharedValue(1);
   const avatarStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -38,7 +41,7 @@ export function AvatarPreview({ avatarId, isCelebrating }: AvatarPreviewProps): 
     <View className="mt-2 items-center justify-center">
       {isCelebrating && <Confetti />}
       <Animated.View style={avatarStyle}>
-        <Avatar avatarId={avatarId} size={AVATAR_SIZE} />
+        <Avatar avatarId={avatarId} size={size} />
       </Animated.View>
     </View>
   );

@@ -8,24 +8,28 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { PALETTES } from "~/styles/tokens";
+
+/** The light palette's tones are darkened for text contrast, and would look dull here. */
+const PARTICLE_COLORS = PALETTES.dark;
 const BURST_CONFIG = { duration: 700, easing: Easing.out(Easing.exp) };
 
 /** Each particle's final offset from the center, in points, and its final rotation. */
 const PARTICLES = [
-  { x: -78, y: -70, degrees: -220, className: "h-3.5 w-1.5 rounded-sm bg-coin" },
-  { x: -126, y: -56, degrees: -160, className: "size-2 rounded-sm bg-info" },
-  { x: -98, y: -30, degrees: 0, className: "size-2 rounded-full bg-danger" },
-  { x: -134, y: -6, degrees: -260, className: "h-4 w-1.5 rounded-sm bg-accent" },
-  { x: -100, y: 20, degrees: -225, className: "size-2.5 rounded-sm bg-coin" },
-  { x: -128, y: 48, degrees: 0, className: "size-1.5 rounded-full bg-coin" },
-  { x: -86, y: 62, degrees: -310, className: "h-3.5 w-1.5 rounded-sm bg-success" },
-  { x: 72, y: -74, degrees: 0, className: "size-2 rounded-full bg-success" },
-  { x: 118, y: -62, degrees: 230, className: "h-4 w-1.5 rounded-sm bg-danger" },
-  { x: 96, y: -28, degrees: 225, className: "size-2.5 rounded-sm bg-coin" },
-  { x: 136, y: -12, degrees: 0, className: "size-1.5 rounded-full bg-accent" },
-  { x: 104, y: 20, degrees: 290, className: "h-3.5 w-1.5 rounded-sm bg-info" },
-  { x: 130, y: 52, degrees: 320, className: "h-3 w-1.5 rounded-sm bg-coin" },
-  { x: 82, y: 64, degrees: 200, className: "size-2 rounded-sm bg-accent" },
+  { x: -78, y: -70, degrees: -220, tone: "coin", className: "h-3.5 w-1.5 rounded-sm" },
+  { x: -126, y: -56, degrees: -160, tone: "info", className: "size-2 rounded-sm" },
+  { x: -98, y: -30, degrees: 0, tone: "danger", className: "size-2 rounded-full" },
+  { x: -134, y: -6, degrees: -260, tone: "accent", className: "h-4 w-1.5 rounded-sm" },
+  { x: -100, y: 20, degrees: -225, tone: "coin", className: "size-2.5 rounded-sm" },
+  { x: -128, y: 48, degrees: 0, tone: "coin", className: "size-1.5 rounded-full" },
+  { x: -86, y: 62, degrees: -310, tone: "success", className: "h-3.5 w-1.5 rounded-sm" },
+  { x: 72, y: -74, degrees: 0, tone: "success", className: "size-2 rounded-full" },
+  { x: 118, y: -62, degrees: 230, tone: "danger", className: "h-4 w-1.5 rounded-sm" },
+  { x: 96, y: -28, degrees: 225, tone: "coin", className: "size-2.5 rounded-sm" },
+  { x: 136, y: -12, degrees: 0, tone: "accent", className: "size-1.5 rounded-full" },
+  { x: 104, y: 20, degrees: 290, tone: "info", className: "h-3.5 w-1.5 rounded-sm" },
+  { x: 130, y: 52, degrees: 320, tone: "coin", className: "h-3 w-1.5 rounded-sm" },
+  { x: 82, y: 64, degrees: 200, tone: "accent", className: "size-2 rounded-sm" },
 ] as const;
 
 /** Bursts once from the center of its parent, and stays. With Reduce Motion it appears in place. */
@@ -44,7 +48,7 @@ export function Confetti(): ReactElement {
 
 type ParticleProps = (typeof PARTICLES)[number] & { progress: SharedValue<number> };
 
-function Particle({ x, y, degrees, className, progress }: ParticleProps): ReactElement {
+function Particle({ x, y, degrees, tone, className, progress }: ParticleProps): ReactElement {
   const style = useAnimatedStyle(() => ({
     transform: [
       { translateX: x * progress.get() },
@@ -56,7 +60,7 @@ function Particle({ x, y, degrees, className, progress }: ParticleProps): ReactE
   return (
     <View className="absolute">
       <Animated.View style={style}>
-        <View className={className} />
+        <View className={className} style={{ backgroundColor: PARTICLE_COLORS[tone] }} />
       </Animated.View>
     </View>
   );

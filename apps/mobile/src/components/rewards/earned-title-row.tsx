@@ -11,6 +11,7 @@ import { Button } from "~/components/ui/button";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { useSelector } from "~/hooks/use-client";
+import { useIsCompact } from "~/hooks/use-is-compact";
 import { playSelectionHaptic } from "~/lib/haptics";
 
 interface EarnedTitleRowProps {
@@ -22,6 +23,7 @@ interface EarnedTitleRowProps {
 export function EarnedTitleRow({ titleId, subtitle }: EarnedTitleRowProps): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
+  const isCompact = useIsCompact();
   const isEquipped = useSelector(selectEquippedTitleId) === titleId;
   const name = t(`catalog.titles.${titleId}.name`);
 
@@ -33,7 +35,7 @@ export function EarnedTitleRow({ titleId, subtitle }: EarnedTitleRowProps): Reac
     <ListRow
       title={name}
       subtitle={subtitle ?? t(`catalog.titles.${titleId}.condition`)}
-      leading={<IconTile icon={Award} tone="coin" />}
+      leading={!isCompact && <IconTile icon={Award} tone="coin" />}
       action={
         isEquipped ? (
           <Badge label={t("rewards.equipped")} icon={Check} />
