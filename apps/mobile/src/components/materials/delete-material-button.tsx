@@ -1,20 +1,17 @@
 import { deleteMaterial } from "@fukuro/core/actions";
 import type { Material } from "@fukuro/core/records";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
-import { useFinishForm } from "~/components/ui/form-screen";
-import { IconButton } from "~/components/ui/icon-button";
+import { FormDeleteButton } from "~/components/ui/form-delete-button";
 import { showToast } from "~/components/ui/toast";
 
 export function DeleteMaterialButton({ material }: { material: Material }): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
-  const finishForm = useFinishForm();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function commitDeletion(): boolean {
     const outcome = dispatch(deleteMaterial, material);
@@ -28,22 +25,18 @@ export function DeleteMaterialButton({ material }: { material: Material }): Reac
   }
 
   return (
-    <>
-      <IconButton
-        label={t("materials.delete.label")}
-        icon={Trash}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+    <FormDeleteButton
+      label={t("materials.delete.label")}
+      onDelete={commitDeletion}
+      renderConfirmSheet={(sheetProps) => (
         <ConfirmSheet
           icon={Trash}
           title={t("materials.delete.title")}
           message={t("materials.delete.message", { material: material.name })}
           confirmLabel={t("common.delete")}
-          onConfirm={() => finishForm(commitDeletion)}
-          onDismiss={() => setIsConfirming(false)}
+          {...sheetProps}
         />
       )}
-    </>
+    />
   );
 }
