@@ -5,13 +5,15 @@ import {
   listRecords,
   memoize,
 } from "../records";
-import type { Material, StudySession, Table, Tables } from "../records";
+import type { Material, Partition, StudySession, Table, Tables } from "../records";
 
 interface MaterialUsage {
   totalMinutes: number;
   sessionCount: number;
   lastSession: StudySession;
 }
+
+type UsageByMaterialId = Map<string, MaterialUsage>;
 
 export interface MaterialSummary {
   readonly material: Material;
@@ -71,26 +73,36 @@ const indexMaterials = memoize(
     new Map(listRecords(materials).map((material) => [material.id, material])),
 );
 
-const sumUsageByMaterialId = memoize(
-  (sessions: Table<StudySession>): Map<string, MaterialUsage> => {
-    const usageByMaterialId = new Map<string, MaterialUsage>();
-    for (const session of listRecords(sessions)) {
-      if (!isLive(session)) continue;
-      let usage = usageByMaterialId.get(session.materialId);
-      if (!usage) {
-        usage = { totalMinutes: 0, sessionCount: 0, lastSession: session };
-        usageByMaterialId.set(session.materialId, usage);
-      }
-      usage.totalMinutes += session.minutes;
-      usage.sessionCount += 1;
-      if (compareSessionsByRecency(session, usage.lastSession) < 0) usage.lastSession = session;
-    }
-    return usageByMaterialId;
-  },
-);
+const sumUsageByMaterialId = memoize((sessions: Table<StudySession>): UsageByMaterialId => {
+  const usageById: UsageByMaterialId = new Map();
+  for (const partition of Object.values(sessions)) {
+    sumPartitionUsage(partition).forEach((usage) => addUsage(usageById, usage));
+  }
+  return usageById;
+});
+
+const sumPartitionUsage = memoize((partition: Partition<StudySession>): UsageByMaterialId => {
+  const usageById: UsageByMaterialId = new Map();
+  for (const session of partition.filter(isLive)) {
+    addUsage(usageById, { totalMinutes: session.minutes, sessionCount: 1, lastSession: session });
+  }
+  return usageById;
+});
+
+function addUsage(usageById: UsageByMaterialId, usage: Readonly<MaterialUsage>): void {
+  const { lastSession } = usage;
+  const sum = usageById.get(lastSession.materialId);
+  if (!sum) {
+    usageById.set(lastSession.materialId, { ...usage });
+    return;
+  }
+  sum.totalMinutes += usage.totalMinutes;
+  sum.sessionCount += usage.sessionCount;
+  if (compareSessionsByRecency(lastSession, sum.lastSession) < 0) sum.lastSession = lastSession;
+}
 
 const summarizeMaterials = memoize(
-  (materials: Table<Material>, usageById: Map<string, MaterialUsage>): MaterialSummary[] =>
+  (materials: Table<Material>, usageById: UsageByMaterialId): MaterialSummary[] =>
     listRecords(materials)
       .filter((material) => isLive(material) || usageById.has(material.id))
       .map((material) => ({
