@@ -35,4 +35,10 @@ describe("selectTimeZone", () => {
 
     expect(selectTimeZone(tables, "America/Vancouver")).toBe("America/Vancouver");
   });
+
+  it("uses UTC when the device's own zone is unsupported too", () => {
+    const tables = buildTables({ preferences: [buildPreferences({ timeZone: "GMT+09:00" })] });
+
+    expect(selectTimeZone(tables, "GMT+09:00")).toBe("UTC");
+  });
 });

@@ -22,5 +22,5 @@ export function selectProfile(tables: Tables): Profile {
 /** The zone that defines "today": the account's, unless this device's zone database lacks it. */
 export function selectTimeZone(tables: Tables, deviceTimeZone: string): string {
   const { timeZone } = selectPreferences(tables);
-  return isSupportedTimeZone(timeZone) ? timeZone : deviceTimeZone;
+  return [timeZone, deviceTimeZone].find(isSupportedTimeZone) ?? "UTC";
 }
