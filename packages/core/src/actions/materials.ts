@@ -47,8 +47,9 @@ export const deleteMaterial: Action<{ id: string }, { status: "deleted" | "hasSe
   { now },
 ) => {
   const summary = selectMaterialSummary(tables, id);
-  if (summary && summary.sessionCount > 0)
+  if (summary && summary.sessionCount > 0) {
     return { changes: [], result: { status: "hasSessions" } };
+  }
   const changes = summary ? [createTombstone(tables, "material", summary.material, now)] : [];
   return { changes, result: { status: "deleted" } };
 };

@@ -146,7 +146,7 @@ describe("editing a session", () => {
     ]);
   });
 
-  it("earns nothing, and does not blame the cap", () => {
+  it("earns nothing, and reports no coin cap", () => {
     const { result } = runAction(oneSessionLog, saveSession, edit);
 
     expect(result).toMatchObject({ coinsEarned: 0, isCoinCapApplied: false });

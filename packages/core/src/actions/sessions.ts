@@ -19,7 +19,7 @@ export interface SaveSessionResult {
   readonly session: StudySession;
   readonly material: Material;
   readonly coinsEarned: number;
-  /** A new session earned nothing, because today's rewards are complete. */
+  /** A new session earned nothing, because the daily cap was reached. */
   readonly isCoinCapApplied: boolean;
   /** The due dates of the session's pending reviews, in order. */
   readonly reviewDates: readonly LocalDate[];

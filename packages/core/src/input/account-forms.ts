@@ -24,6 +24,3 @@ export const codeFormSchema = z.object({
     code.length === CODE_LENGTH && /^\d+$/.test(code) ? null : "codeInvalid",
   ),
 });
-
-export type EmailFormValues = z.input<typeof emailFormSchema>;
-export type CodeFormValues = z.input<typeof codeFormSchema>;
