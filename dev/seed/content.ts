@@ -85,7 +85,7 @@ export const MATERIAL_TEMPLATES: readonly MaterialTemplate[] = [
     ],
   },
   {
-    name: { en: "News podcast", ja: "ニュースのポッドキャスト" },
+    name: { en: "News podcast", ja: "英語ニュース" },
     type: "other",
     weight: 1,
     minuteOptions: [10, 20, 25],

@@ -32,8 +32,10 @@ describe("the seed data", () => {
     expect(createSeedData({ ...OPTIONS, seed: 2 }).studySession).not.toEqual(tables.studySession);
   });
 
-  it("has three reviews due today", () => {
-    expect(selectDueReviews(tables, TODAY).dueToday).toHaveLength(3);
+  it("has reviews of three materials due today", () => {
+    const names = selectDueReviews(tables, TODAY).dueToday.map(({ material }) => material.name);
+
+    expect(names).toEqual(["Science talks", "Online lesson", "Grammar Drills"]);
   });
 
   it("has a current streak of 14 days", () => {

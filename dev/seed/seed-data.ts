@@ -26,7 +26,15 @@ import { planStudyDays } from "./study-days";
 import { createStudyCommits, type DatedCommit } from "./study-history";
 
 /** Left for whoever tries a purchase. */
-const UNPURCHASED_AVATAR_IDS: readonly AvatarId[] = ["cat", "rabbit", "frog"];
+const UNPURCHASED_AVATAR_IDS: readonly AvatarId[] = [
+  "cat",
+  "rabbit",
+  "frog",
+  "penguin",
+  "bear",
+  "panda",
+  "koala",
+];
 
 const REWARD_INTERVAL_DAYS = 30;
 

@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from "@fukuro/core/dates";
 
+import { listFixedSessions } from "./fixed-sessions";
 import type { SeedContext } from "./seed-context";
 
 export interface StudyDay {
@@ -24,9 +25,9 @@ export function planStudyDays({ sessionCount, today, random }: SeedContext): Stu
     return isInGap || random.drawBoolean(REST_DAY_PROBABILITY);
   }
 
-  /** A study day has 1 to 5 sessions, `meanCount` on average. Today's study has only begun. */
+  /** A study day has 1 to 5 sessions, `meanCount` on average. Today has only fixed ones. */
   function drawSessionCount(daysAgo: number): number {
-    if (daysAgo === 0) return 1;
+    if (daysAgo === 0) return listFixedSessions(daysAgo).length;
     if (isRestDay(daysAgo)) return 0;
     const trials = Array.from({ length: 4 }, () => random.drawBoolean((meanCount - 1) / 4));
     return 1 + trials.filter(Boolean).length;

@@ -1,10 +1,11 @@
 import { completeReview, saveSession } from "@fukuro/core/actions";
-import type { LocalDate } from "@fukuro/core/dates";
+import { countDaysBetween, type LocalDate } from "@fukuro/core/dates";
 import { applyChanges, type RecordChange, type Tables } from "@fukuro/core/records";
 import { getReviewSchedule, getReviewTaskId } from "@fukuro/core/reviews";
 import { MAX_SESSION_NOTE_LENGTH } from "@fukuro/core/sessions";
 
 import type { MaterialTemplate } from "./content";
+import { listFixedSessions } from "./fixed-sessions";
 import type { SeedContext } from "./seed-context";
 import type { StudyDay } from "./study-days";
 
@@ -52,16 +53,20 @@ function createDayCommits(
 ): DatedCommit[] {
   const commits: DatedCommit[] = [];
   const reviews = getReviewSchedule(date).filter(({ dueDate }) => dueDate <= today);
+  const fixedSessions = listFixedSessions(countDaysBetween(date, today));
   let tables = baseTables;
   let unusedMaterials = materialPool;
   for (let index = 0; index < sessionCount; index += 1) {
-    const material = random.drawItem(unusedMaterials);
+    const fixedSession = fixedSessions[index];
+    const material =
+      unusedMaterials.find(({ name }) => name.en === fixedSession?.materialName) ??
+      random.drawItem(unusedMaterials);
     unusedMaterials = unusedMaterials.filter((other) => other !== material);
     const input = {
       material: { id: material.id },
       studyDate: date,
-      minutes: random.drawItem(material.minuteOptions),
-      note: getText(random.drawItem(material.notes), MAX_SESSION_NOTE_LENGTH),
+      minutes: fixedSession?.minutes ?? random.drawItem(material.minuteOptions),
+      note: getText(fixedSession?.note ?? random.drawItem(material.notes), MAX_SESSION_NOTE_LENGTH),
       scheduleReviews: true,
     };
     const { changes, result } = saveSession(tables, input, getActionContext(date, index));
