@@ -39,7 +39,7 @@ test("the sixth session of a day is saved without coins", async ({ device }) => 
 
   await device.logSession({ minutes: "1" });
 
-  await expect(device.getText(/Today’s study coins are complete/)).toBeVisible();
+  await expect(device.getText(/You’ve earned all of today’s study coins/)).toBeVisible();
   await device.account.waitForRecordCount("studySession", 6);
   await device.expectBalance(50);
 });

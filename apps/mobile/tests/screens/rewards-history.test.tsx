@@ -17,7 +17,7 @@ function listRowLabels() {
 test("an empty history says how to earn coins", async () => {
   await renderHistory([]);
 
-  expect(screen.getByText("Each study earns 10 coins and each review 5.")).toBeVisible();
+  expect(screen.getByText("Earn 10 coins per session and 5 per review.")).toBeVisible();
 });
 
 test("lists each day's earnings by reason and its purchases, newest day first", async () => {

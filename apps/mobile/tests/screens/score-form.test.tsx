@@ -173,6 +173,6 @@ describe("editing", () => {
   test("a link to a missing score says so", async () => {
     await renderApp({ url: "/score?id=missing" });
 
-    expect(screen.getByText("There is nothing here")).toBeVisible();
+    expect(screen.getByText("There’s nothing here")).toBeVisible();
   });
 });

@@ -87,7 +87,7 @@ describe("a history row", () => {
 
     await openScores([MARCH_SCORE, JUNE_SCORE], [{ studyDate: "2026-03-01" }, ...sessions]);
 
-    expect(screen.getByText(`${expectedDuration} studied since the previous test`)).toBeVisible();
+    expect(screen.getByText(`${expectedDuration} studied since last test`)).toBeVisible();
   });
 
   test("shows the note", async () => {

@@ -204,6 +204,6 @@ describe("editing", () => {
   test("a link to a missing session says so", async () => {
     await renderApp({ url: "/session?id=missing" });
 
-    expect(screen.getByText("There is nothing here")).toBeVisible();
+    expect(screen.getByText("There’s nothing here")).toBeVisible();
   });
 });
