@@ -28,7 +28,7 @@ export function CelebrationHeader({ icon, title, message }: CelebrationHeaderPro
   return (
     <View className="gap-1">
       <Animated.View style={iconStyle}>
-        <View className="my-2 size-20 items-center justify-center self-center rounded-full bg-coin/15">
+        <View className="my-2 size-20 items-center justify-center self-center rounded-full bg-coinFill/15">
           {icon}
         </View>
       </Animated.View>

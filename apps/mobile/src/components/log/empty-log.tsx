@@ -14,7 +14,7 @@ export function EmptyLog(): ReactElement {
   return (
     <ScreenScrollView bottomEdge="tabBar" refreshControl={refreshControl}>
       <EmptyState icon={NotebookPen} title={t("log.empty.title")} message={t("log.empty.message")}>
-        <AddSessionButton />
+        <AddSessionButton shape="pill" />
       </EmptyState>
     </ScreenScrollView>
   );

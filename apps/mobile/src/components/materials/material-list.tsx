@@ -51,7 +51,7 @@ export function MaterialList({ isArchived, onAdd }: MaterialListProps): ReactEle
       title={t(`materials.empty.${messageKey}.title`)}
       message={t(`materials.empty.${messageKey}.message`)}
     >
-      <Button label={t("materials.new")} icon={Plus} shape="floating" onPress={onAdd} />
+      <Button label={t("materials.new")} icon={Plus} shape="pill" onPress={onAdd} />
     </EmptyState>
   );
 }

@@ -24,6 +24,7 @@ export function MaterialRow({ summary }: { summary: MaterialSummary }): ReactEle
     <ListRow
       title={material.name}
       subtitle={sessionCount > 0 ? totals : t("materials.noSessions")}
+      numberOfLines={2}
       leading={<IconTile {...MATERIAL_APPEARANCE[material.type]} />}
       hasChevron
       onPress={() => openMaterialForm({ id: material.id })}

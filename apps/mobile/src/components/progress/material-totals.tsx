@@ -67,7 +67,7 @@ function MaterialTotalRow({ summary, maxMinutes }: MaterialTotalRowProps): React
           {formatDuration(totalMinutes)}
         </Text>
       </View>
-      <ProgressBar progress={totalMinutes / maxMinutes} color={tone} />
+      <ProgressBar progress={totalMinutes / maxMinutes} tone={tone} />
     </View>
   );
 }

@@ -1,10 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Card } from "~/components/ui/card";
 import { Text } from "~/components/ui/text";
 
 import { Figure, type FigureProps } from "./figure";
+
+/** Splits a Japanese range between its dates. As one text, it would wrap inside a date. */
+const RANGE_BREAK_PATTERN = /(?=〜)/;
 
 interface StatCardProps extends FigureProps {
   label: string;
@@ -26,9 +30,19 @@ export function StatCard({ label, value, detail, trailing }: StatCardProps): Rea
         {label}
       </Text>
       <Figure value={value} trailing={trailing} />
-      <Text variant="caption" weight="regular" color="foregroundMuted">
-        {detail}
-      </Text>
+      <View className="flex-row flex-wrap">
+        {detail.split(RANGE_BREAK_PATTERN).map((part) => (
+          <Text
+            key={part}
+            variant="caption"
+            weight="regular"
+            color="foregroundMuted"
+            className="shrink"
+          >
+            {part}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { G, Rect } from "react-native-svg";
 import { MATERIAL_APPEARANCE } from "~/components/materials/material-appearance";
 import { useColors } from "~/hooks/use-colors";
 import { SPRING_CONFIG } from "~/styles/tokens";
+import { FILL_COLORS } from "~/styles/tones";
 
 import { stackSegments } from "./trend-layout";
 
@@ -38,7 +39,7 @@ export function TrendBar({ bucket, x, width, getY, isDimmed }: TrendBarProps): R
           y={getY(endMinutes)}
           width={width}
           height={Math.max(MIN_SEGMENT_HEIGHT, getY(startMinutes) - getY(endMinutes) - SEGMENT_GAP)}
-          fill={colors[MATERIAL_APPEARANCE[type].tone]}
+          fill={colors[FILL_COLORS[MATERIAL_APPEARANCE[type].tone]]}
         />
       ))}
     </G>

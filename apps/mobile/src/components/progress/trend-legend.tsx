@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { MATERIAL_APPEARANCE } from "~/components/materials/material-appearance";
 import { Text } from "~/components/ui/text";
 import { useFormatters } from "~/hooks/use-formatters";
+import { FILL_COLORS } from "~/styles/tones";
 
 import { LegendItem } from "./legend-item";
 
@@ -26,7 +27,7 @@ export function TrendLegend({ materialTypes, selectedBucket }: TrendLegendProps)
       {types.map((type) => (
         <LegendItem
           key={type}
-          color={MATERIAL_APPEARANCE[type].tone}
+          color={FILL_COLORS[MATERIAL_APPEARANCE[type].tone]}
           label={t(`materials.types.${type}`)}
           value={selectedBucket && formatDuration(selectedBucket.minutesByType[type])}
         />

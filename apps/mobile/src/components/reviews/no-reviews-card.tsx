@@ -49,7 +49,7 @@ function ReviewIntroductionCard(): ReactElement {
       <View className="gap-5 py-2">
         <ForgettingCurve labels={[t("reviews.introduction.studyDay"), ...dayLabels]} />
         <View className="max-w-[280px] gap-2 self-center">
-          <Text weight="semibold" className="px-6 text-center">
+          <Text weight="semibold" className="max-w-[240px] self-center text-center">
             {t("reviews.introduction.title")}
           </Text>
           <Text variant="secondary" color="foregroundMuted" className="text-center">

@@ -66,7 +66,7 @@ export function ReviewRow({
 
 function CompletedMark(): ReactElement {
   return (
-    <View className="min-h-11 flex-row items-center gap-1 rounded-full bg-coin/15 px-3.5">
+    <View className="min-h-11 flex-row items-center gap-1 rounded-full bg-coinFill/15 px-3.5">
       <Icon icon={Check} size={16} color="coin" />
       <Text variant="secondary" weight="semibold" color="coin">{`+${REVIEW_COINS}`}</Text>
     </View>

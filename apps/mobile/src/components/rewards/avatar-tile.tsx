@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { Icon } from "~/components/ui/icon";
 import { ScalePressable } from "~/components/ui/scale-pressable";
 import { Text } from "~/components/ui/text";
+import { useIsCompact } from "~/hooks/use-is-compact";
 
 import { Avatar } from "./avatar";
 import { CoinAmount } from "./coin-amount";
@@ -19,6 +20,7 @@ interface AvatarTileProps {
 
 export function AvatarTile({ avatar, onPress }: AvatarTileProps): ReactElement {
   const { t } = useTranslation();
+  const textVariant = useIsCompact() ? "caption" : "secondary";
   const { id, price, isOwned, isEquipped, missingCoins } = avatar;
   const name = t(`catalog.avatars.${id}`);
   const ownedStatus = isEquipped ? t("rewards.equipped") : t("rewards.avatars.owned");
@@ -28,14 +30,14 @@ export function AvatarTile({ avatar, onPress }: AvatarTileProps): ReactElement {
     <ScalePressable
       aria-label={t("rewards.avatars.label", { name, status })}
       className={clsx(
-        "items-center rounded-card border bg-card px-0.5 pb-2.5 pt-3",
+        "items-center rounded-card border bg-card pb-2.5 pt-3",
         isEquipped ? "border-accent" : "border-border",
       )}
       onPress={onPress}
     >
       <Avatar avatarId={id} size={68} />
       <Text
-        variant="secondary"
+        variant={textVariant}
         weight="semibold"
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -44,10 +46,10 @@ export function AvatarTile({ avatar, onPress }: AvatarTileProps): ReactElement {
         {name}
       </Text>
       {isOwned ? (
-        <View className="flex-row items-center gap-1">
+        <View className="min-h-5 flex-row items-center gap-1">
           {isEquipped && <Icon icon={Check} size={14} color="accent" />}
           <Text
-            variant="secondary"
+            variant={textVariant}
             weight={isEquipped ? "semibold" : "regular"}
             color={isEquipped ? "accent" : "foregroundMuted"}
           >

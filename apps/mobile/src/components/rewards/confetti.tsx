@@ -8,10 +8,9 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { PALETTES } from "~/styles/tokens";
+import { useColors } from "~/hooks/use-colors";
+import { FILL_COLORS } from "~/styles/tones";
 
-/** The light palette's tones are darkened for text contrast, and would look dull here. */
-const PARTICLE_COLORS = PALETTES.dark;
 const BURST_CONFIG = { duration: 700, easing: Easing.out(Easing.exp) };
 
 /** Each particle's final offset from the center, in points, and its final rotation. */
@@ -49,6 +48,7 @@ export function Confetti(): ReactElement {
 type ParticleProps = (typeof PARTICLES)[number] & { progress: SharedValue<number> };
 
 function Particle({ x, y, degrees, tone, className, progress }: ParticleProps): ReactElement {
+  const backgroundColor = useColors()[FILL_COLORS[tone]];
   const style = useAnimatedStyle(() => ({
     transform: [
       { translateX: x * progress.get() },
@@ -60,7 +60,7 @@ function Particle({ x, y, degrees, tone, className, progress }: ParticleProps): 
   return (
     <View className="absolute">
       <Animated.View style={style}>
-        <View className={className} style={{ backgroundColor: PARTICLE_COLORS[tone] }} />
+        <View className={className} style={{ backgroundColor }} />
       </Animated.View>
     </View>
   );

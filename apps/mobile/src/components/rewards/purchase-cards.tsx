@@ -46,7 +46,7 @@ export function MissingCoinsCard({ price, missingCoins }: MissingCoinsCardProps)
           {`${formatNumber(balance)} / ${formatNumber(price)}`}
         </Text>
       </View>
-      <ProgressBar progress={balance / price} color="coin" />
+      <ProgressBar progress={balance / price} tone="coin" />
       <Text variant="secondary" color="foregroundMuted">
         {t("rewards.earningRule", { sessionCoins: SESSION_COINS, reviewCoins: REVIEW_COINS })}
       </Text>

@@ -39,7 +39,12 @@ export function ScoreOverview({ testKey }: TestRouteParams): ReactElement {
           title={t("scores.empty.title")}
           message={t("scores.empty.message")}
         >
-          <Button label={t("scores.empty.add")} icon={Plus} onPress={() => openScoreForm()} />
+          <Button
+            label={t("scores.empty.add")}
+            icon={Plus}
+            shape="pill"
+            onPress={() => openScoreForm()}
+          />
         </EmptyState>
         {examCard}
       </>

@@ -111,7 +111,7 @@ function TimePartTab({ part, time, activePart, onSelect }: TimePartTabProps): Re
       aria-label={t(`settings.timePicker.${part}.value`, { value: time[part] })}
       className={clsx(
         "min-w-[76px] items-center rounded-field border py-2.5",
-        isActive ? "border-accent bg-accent/15" : "border-border bg-muted",
+        isActive ? "border-accent bg-accentFill/15" : "border-border bg-muted",
       )}
       onPress={() => onSelect(part)}
     >

@@ -16,7 +16,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
   return (
     <View
       aria-live="polite"
-      className="mx-gutter mb-3 flex-row items-center justify-center gap-1.5 rounded-field bg-coin/15 px-3 py-2"
+      className="mx-gutter mb-3 flex-row items-center justify-center gap-1.5 rounded-field bg-coinFill/15 px-3 py-2"
     >
       <Icon icon={CloudOff} size={16} color="coin" />
       <Text variant="caption" weight="semibold" color="coin" className="shrink">

@@ -20,7 +20,7 @@ const getChipClassName = cva(
         dashed: "border-dashed border-foregroundSubtle",
         selected: "border-foreground bg-foreground",
       },
-      isCompact: { true: "px-1", false: "px-3.5" },
+      isCompact: { true: "px-1", false: "px-[13px]" },
     },
   },
 );
@@ -70,7 +70,7 @@ export function Chip({
         {icon && <Icon icon={icon} size={16} color={isSelected ? "background" : tone} />}
         <Text
           variant="secondary"
-          weight={isSelected ? "semibold" : "medium"}
+          weight="medium"
           color={isSelected ? "background" : unselectedColor}
           numberOfLines={1}
           className="max-w-56 shrink"

@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "~/hooks/use-required-context";
 import { playSuccessHaptic } from "~/lib/haptics";
 
+import { BottomFade } from "./bottom-fade";
 import { Button } from "./button";
 import { ConfirmSheet } from "./confirm-sheet";
 import { IconButton } from "./icon-button";
@@ -107,6 +108,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View className="bg-card px-gutter pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
+            <BottomFade color="card" className="-top-4 h-4" />
             <Button label={t("common.save")} onPress={submitForm} />
           </View>
         </KeyboardStickyView>

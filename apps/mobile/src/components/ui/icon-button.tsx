@@ -10,7 +10,7 @@ const getIconButtonClassName = cva("items-center justify-center rounded-full", {
     variant: {
       filled: "size-11 border border-border bg-muted",
       ghost: "size-11",
-      floating: "size-[52px] border border-borderStrong bg-muted shadow-lg",
+      floating: "size-[52px] border border-borderStrong bg-raised shadow-lg",
     },
     disabled: { true: "opacity-30" },
   },

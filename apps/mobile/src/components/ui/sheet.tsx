@@ -5,12 +5,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, type RefObject, use, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "~/hooks/use-back-button";
+import { ColorSchemeContext } from "~/hooks/use-colors";
 import { useTrackOpenSheet } from "~/hooks/use-open-sheets";
 
 import { Text } from "./text";
@@ -18,6 +19,7 @@ import { dismissToast } from "./toast";
 
 /** The part of the backdrop that stays visible, and tappable, above the tallest sheet. */
 const MIN_BACKDROP_HEIGHT = 44;
+const BACKDROP_OPACITIES = { dark: 0.65, light: 0.4 };
 
 export interface SheetController {
   /** Slides the sheet out, then calls `onDismiss` and `onClosed`. Navigate from `onClosed`. */
@@ -114,7 +116,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.65}
+      opacity={BACKDROP_OPACITIES[use(ColorSchemeContext)]}
       accessibilityLabel={t("common.close")}
       accessibilityHint=""
     />

@@ -19,9 +19,11 @@ export function TextInput({
   ...props
 }: TextInputProps): ReactElement {
   const colors = useColors();
+  // A bold placeholder would look like a value.
+  const isBold = variant === "hero" && props.value !== "";
   return (
     <NativeTextInput
-      className={clsx("font-sans outline-none", variant === "hero" && "font-bold", className)}
+      className={clsx("font-sans outline-none", isBold && "font-bold", className)}
       // The text-* classes add a line height, which moves a one-line input off center on iOS.
       style={{ color: colors.foreground, fontSize: TYPE_SCALE[variant].fontSize, width }}
       maxFontSizeMultiplier={variant === "hero" ? 1 : 2}

@@ -68,6 +68,8 @@ export function Text({
       className={getTextClassName({ variant, weight, className })}
       style={{ color: colors[color], fontVariant: isTabular ? ["tabular-nums"] : undefined }}
       maxFontSizeMultiplier={VARIANT_DEFAULTS[variant].maxScale}
+      // Keeps a last line from holding a single word or Japanese character.
+      lineBreakStrategyIOS="standard"
       {...props}
     />
   );
