@@ -37,7 +37,8 @@ export default defineConfig({
     locale: "en-US",
     timezoneId: "Asia/Tokyo",
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: getChromiumPath() },
+    // Without a graphics card, emulating one takes more CPU time than drawing in software.
+    launchOptions: { executablePath: getChromiumPath(), args: ["--disable-gpu"] },
   },
   webServer: [
     {
@@ -46,7 +47,7 @@ export default defineConfig({
       env: getServerEnvironment({ port: API_PORT, databaseSuffix: "e2e" }),
     },
     {
-      command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
+      command: `serve dev/dist --single --no-compression --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
       url: `http://127.0.0.1:${APP_PORT}`,
       env: { NO_UPDATE_CHECK: "1" },
     },

@@ -81,6 +81,9 @@ test("the email suggestion and Delete account", async ({ device, context, t, cap
   await device.scrollToEnd();
   await captureScreen("home-email-suggestion");
 
+  await device.getButton(t("reviews.skipAll")).click();
+  await captureScreen("home-reviews-skipped");
+
   await device.openTab(t("shell.tabs.settings"));
   await device.getButton(t("account.delete.label")).click();
   await captureScreen("delete-account");

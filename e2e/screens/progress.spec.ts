@@ -12,9 +12,12 @@ test("Progress before the first session", async ({ device, page, context, captur
   await captureScreen("progress-day-empty");
 });
 
-test("Progress after the first session", async ({ device, captureScreen }) => {
+test("Progress after the first session", async ({ device, page, captureScreen }) => {
   await device.launchApp({ sessions: 1, path: "/progress" });
   await captureScreen("progress-first-session");
+
+  await page.getByRole("button", { name: "2038" }).first().click();
+  await captureScreen("progress-month-picker");
 
   await device.scrollToEnd();
   await captureScreen("progress-first-session-end");

@@ -1,4 +1,4 @@
-import { failRequests, stallRequests } from "../support/api-responses";
+import { failRequests, rejectChanges, stallRequests } from "../support/api-responses";
 import { test } from "../support/screen-fixtures";
 
 test("Settings and its pickers", async ({ device, page, t, captureScreen }) => {
@@ -52,19 +52,7 @@ test("Settings and export while offline", async ({ device, page, context, t, cap
 });
 
 test("a rejected record and a failing sync", async ({ device, page, t, captureScreen }) => {
-  await page.route(
-    "**/sync",
-    async (route) => {
-      const rejections = route
-        .request()
-        .postDataJSON()
-        .changes.filter(({ entity }) => entity === "studySession")
-        .map(({ entity, id }) => ({ entity, id, code: "invalid" }));
-      const response = await route.fetch();
-      await route.fulfill({ json: { ...(await response.json()), rejections } });
-    },
-    { times: 1 },
-  );
+  await rejectChanges(page, ({ entity }) => entity === "studySession");
   await device.launchApp({ path: "/settings", sessions: 2 });
   await page.getByRole("dialog").waitFor();
   await captureScreen("notice-not-backed-up");

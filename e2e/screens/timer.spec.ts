@@ -21,6 +21,9 @@ for (const [text, elapsedTime] of [
 
     await device.getButton(t("timer.title")).click();
     await captureScreen(`timer-paused-${text}`);
+
+    await device.getButton(t("timer.finish")).click();
+    await captureScreen(`timer-finished-${text}`);
   });
 }
 

@@ -1,3 +1,4 @@
+import type { Change } from "@fukuro/core/records";
 import type { Page } from "@playwright/test";
 
 interface ErrorResponse {
@@ -27,4 +28,27 @@ export async function failRequests(
 /** Leaves the page's requests to `path` unanswered, to hold a pending state. */
 export async function stallRequests(page: Page, path: string) {
   await page.route(`**${path}`, () => {});
+}
+
+/**
+ * Makes the next sync reject the changes that match `isRejected`. With `hasServerCopy`, the response
+ * also returns those records, as it does when the server holds an earlier version.
+ */
+export async function rejectChanges(
+  page: Page,
+  isRejected: (change: Change) => boolean,
+  { hasServerCopy = false } = {},
+) {
+  await page.route(
+    "**/sync",
+    async (route) => {
+      const changes: Change[] = route.request().postDataJSON().changes.filter(isRejected);
+      const rejections = changes.map(({ entity, id }) => ({ entity, id, code: "invalid" }));
+      const response = await route.fetch();
+      await route.fulfill({
+        json: { ...(await response.json()), rejections, changes: hasServerCopy ? changes : [] },
+      });
+    },
+    { times: 1 },
+  );
 }
