@@ -1,9 +1,8 @@
 import { toRequestError } from "@fukuro/core/api";
+import { SECONDS_PER_MINUTE } from "@fukuro/core/dates";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "./use-formatters";
-
-const SECONDS_PER_MINUTE = 60;
 
 /** Translates the failure of an account operation into what the user can do next. */
 export function useRequestErrorMessage(error: Error | null): string | undefined {

@@ -1,13 +1,13 @@
 import {
   countDaysBetween,
   type DateRange,
+  getYear,
   type LocalDate,
+  MINUTES_PER_HOUR,
   toUtcDate,
   type YearMonth,
 } from "@fukuro/core/dates";
 import type { i18n } from "i18next";
-
-export const MINUTES_PER_HOUR = 60;
 
 /** Each example is English. A date also shows its year when that is not the current one. */
 export interface Formatters {
@@ -39,10 +39,6 @@ export interface Formatters {
   formatMonth: (month: YearMonth) => string;
   /** "January 2027" */
   formatYearMonth: (month: YearMonth) => string;
-}
-
-function getYear(date: LocalDate): string {
-  return date.slice(0, 4);
 }
 
 export function createFormatters({ t, language }: i18n, today: LocalDate): Formatters {

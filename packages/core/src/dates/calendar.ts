@@ -20,6 +20,14 @@ export function getWeekRange(date: LocalDate, firstWeekday: Weekday): DateRange 
   return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
+export function getYear(date: LocalDate | YearMonth): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 export function getYearMonth(date: LocalDate): YearMonth {
   return date.slice(0, 7);
 }

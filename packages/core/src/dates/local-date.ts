@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from "./units";
+
 /** A Gregorian date as `YYYY-MM-DD`, in no time zone. String order is chronological order. */
 export type LocalDate = string;
 
@@ -6,10 +8,6 @@ export interface DateRange {
   readonly startDate: LocalDate;
   readonly endDate: LocalDate;
 }
-
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** Whether `text` is `YYYY-MM-DD` and names a day that exists. */
 export function isLocalDate(text: string): boolean {

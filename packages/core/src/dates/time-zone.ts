@@ -1,4 +1,5 @@
-import { MS_PER_MINUTE, type LocalDate } from "./local-date";
+import type { LocalDate } from "./local-date";
+import { MS_PER_MINUTE } from "./units";
 
 /** Every UTC offset in use is a multiple of 15 minutes. */
 const OFFSET_STEP_MS = 15 * MS_PER_MINUTE;

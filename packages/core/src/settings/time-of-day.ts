@@ -1,5 +1,6 @@
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from "../dates";
+
+const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 export interface TimeOfDay {
   readonly hour: number;

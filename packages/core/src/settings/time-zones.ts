@@ -1,7 +1,6 @@
-import { getLocalDate, getLocalTime, isSupportedTimeZone, MS_PER_MINUTE } from "../dates";
+import { getLocalDate, getLocalTime, isSupportedTimeZone, MS_PER_DAY } from "../dates";
 
-const SAMPLE_INTERVAL_MS = 24 * 60 * MS_PER_MINUTE;
-const SAMPLE_COUNT = 366;
+const SAMPLED_DAY_COUNT = 366;
 
 /**
  * True if both zones show the same date and time for a year from `epochMs`, so that a switch would
@@ -12,8 +11,8 @@ export function areTimeZonesEquivalent(first: string, second: string, epochMs: n
   if (!isSupportedTimeZone(first) || !isSupportedTimeZone(second)) return false;
 
   const samples = Array.from(
-    { length: SAMPLE_COUNT },
-    (_, index) => epochMs + index * SAMPLE_INTERVAL_MS,
+    { length: SAMPLED_DAY_COUNT },
+    (_, index) => epochMs + index * MS_PER_DAY,
   );
   return samples.every(
     (sampleMs) =>

@@ -1,6 +1,5 @@
-import { MS_PER_HOUR, MS_PER_MINUTE, type LocalDate } from "../dates";
-
-const MS_PER_SECOND = 1000;
+import { type LocalDate, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "../dates";
+import { formatTimePart } from "../settings";
 
 /** Holds timestamps and no ticks, so it stays correct while the app is suspended or closed. */
 export interface TimerState {
@@ -52,8 +51,6 @@ export function formatElapsedTime(elapsedMs: number): string {
   const hours = Math.floor(elapsedMs / MS_PER_HOUR);
   const minutes = Math.floor((elapsedMs % MS_PER_HOUR) / MS_PER_MINUTE);
   const seconds = Math.floor((elapsedMs % MS_PER_MINUTE) / MS_PER_SECOND);
-  const minutesAndSeconds = [minutes, seconds]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
+  const minutesAndSeconds = [minutes, seconds].map(formatTimePart).join(":");
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }

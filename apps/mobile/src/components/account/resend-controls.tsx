@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from "@fukuro/core/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,8 +9,6 @@ import { Text } from "~/components/ui/text";
 import { useNow } from "~/hooks/use-now";
 
 import type { CodeRequest, SentCode } from "./use-code-request";
-
-const MS_PER_SECOND = 1000;
 
 interface ResendControlsProps {
   sentCode: SentCode;

@@ -1,4 +1,10 @@
-import { type DateRange, getYearMonth, isInRange, type LocalDate } from "@fukuro/core/dates";
+import {
+  type DateRange,
+  getDayOfMonth,
+  getYearMonth,
+  isInRange,
+  type LocalDate,
+} from "@fukuro/core/dates";
 import { clsx } from "clsx";
 import { type ReactElement, useState } from "react";
 import { Pressable } from "react-native";
@@ -55,7 +61,7 @@ export function DatePickerSheet({
           color={isSelected ? "background" : "foreground"}
           maxFontSizeMultiplier={1.4}
         >
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </Text>
       </Pressable>
     );

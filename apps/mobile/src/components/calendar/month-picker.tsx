@@ -1,4 +1,4 @@
-import { addMonths, type YearMonth } from "@fukuro/core/dates";
+import { addMonths, getYear, type YearMonth } from "@fukuro/core/dates";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,7 +25,7 @@ export function MonthPicker({
 }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatYearMonth } = useFormatters();
-  const [year, setYear] = useState(Number(month.slice(0, 4)));
+  const [year, setYear] = useState(getYear(month));
   const options = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
     addMonths(`${year}-01`, index),
   ).filter((option) => minMonth <= option && option <= maxMonth);

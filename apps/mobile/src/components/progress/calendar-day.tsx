@@ -1,4 +1,4 @@
-import type { LocalDate } from "@fukuro/core/dates";
+import { getDayOfMonth, type LocalDate } from "@fukuro/core/dates";
 import { getHeatmapLevel } from "@fukuro/core/progress";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +19,7 @@ export function CalendarDay({ date, minutes, onPress }: CalendarDayProps): React
   const { t } = useTranslation();
   const { formatDuration, formatLongDate } = useFormatters();
   const today = useToday();
-  const label = String(Number(date.slice(-2)));
+  const label = String(getDayOfMonth(date));
 
   // After a flight east over the date line, a date after today can have sessions.
   if (date > today && minutes === 0) {

@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from "@fukuro/core/dates";
 import {
   RECENT_DAY_COUNT,
   selectBestStreak,
@@ -14,7 +15,6 @@ import { Icon } from "~/components/ui/icon";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
 import { useToday } from "~/hooks/use-today";
-import { MINUTES_PER_HOUR } from "~/lib/formatters";
 
 import { StatCard } from "./stat-card";
 

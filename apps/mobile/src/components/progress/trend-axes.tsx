@@ -1,9 +1,9 @@
+import { MINUTES_PER_HOUR } from "@fukuro/core/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "~/components/ui/text";
-import { MINUTES_PER_HOUR } from "~/lib/formatters";
 import { estimateTextWidth } from "~/lib/text-width";
 import { TYPE_SCALE } from "~/styles/tokens";
 

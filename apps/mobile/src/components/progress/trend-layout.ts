@@ -1,8 +1,7 @@
+import { MINUTES_PER_HOUR } from "@fukuro/core/dates";
 import { MATERIAL_TYPES } from "@fukuro/core/materials";
 import type { TrendBucket } from "@fukuro/core/progress";
 import type { MaterialType } from "@fukuro/core/records";
-
-import { MINUTES_PER_HOUR } from "~/lib/formatters";
 
 const MAX_INTERVAL_COUNT = 3;
 const SHORT_STEPS = [10, 20, 30, 60, 120, 180, 240];

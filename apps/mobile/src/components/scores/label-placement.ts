@@ -1,3 +1,4 @@
+import { clampNumber } from "~/lib/numbers";
 import { estimateTextWidth } from "~/lib/text-width";
 import { TYPE_SCALE } from "~/styles/tokens";
 
@@ -36,7 +37,7 @@ export function createLabel(
   { minX, maxX }: { minX: number; maxX: number },
 ): Label {
   const width = estimateLabelWidth(text);
-  const left = Math.max(minX, Math.min(maxX - width, center.x - width / 2));
+  const left = clampNumber(center.x - width / 2, minX, maxX - width);
   return { text, left, top: center.y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
 }
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, getYearMonth, type LocalDate } from "@fukuro/core/dates";
+import { countDaysBetween, getYear, getYearMonth, type LocalDate } from "@fukuro/core/dates";
 import { type ScoreSeries, selectExamCountdown } from "@fukuro/core/scores";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,7 +37,7 @@ export function ScoreChart({ series }: { series: ScoreSeries }): ReactElement {
     if (daySpan <= MAX_DAY_SPAN_WITH_DAYS) return formatMonthDay(date);
     const month = formatMonth(getYearMonth(date));
     if (daySpan <= MAX_DAY_SPAN_WITHOUT_YEARS) return month;
-    return t("scores.chart.monthYear", { month, year: date.slice(0, 4) });
+    return t("scores.chart.monthYear", { month, year: getYear(date) });
   }
 
   function getTarget(): ChartInput["target"] {

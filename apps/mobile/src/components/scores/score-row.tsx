@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from "@fukuro/core/dates";
 import type { ScorePoint } from "@fukuro/core/scores";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,6 @@ import { NotBackedUpMark } from "~/components/shell/not-backed-up-mark";
 import { ListRow } from "~/components/ui/list-row";
 import { Text } from "~/components/ui/text";
 import { useFormatters } from "~/hooks/use-formatters";
-import { MINUTES_PER_HOUR } from "~/lib/formatters";
 
 import { ScoreChangeBadge } from "./score-change-badge";
 import { openScoreForm } from "./score-routes";

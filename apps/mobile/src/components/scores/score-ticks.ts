@@ -1,6 +1,8 @@
 import type { ScoreRange } from "@fukuro/core/scores";
 import { scaleLinear } from "d3-scale";
 
+import { clampNumber } from "~/lib/numbers";
+
 const INTERVAL_COUNT = 3;
 /** The axis spans at least this part of the highest score, so that a small change looks small. */
 const MIN_SPAN_RATIO = 0.1;
@@ -21,8 +23,4 @@ export function getScoreTicks(scores: readonly number[], range: ScoreRange): num
     .nice(INTERVAL_COUNT)
     .ticks(INTERVAL_COUNT)
     .map((tick) => clampNumber(tick, range.min, range.max));
-}
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from "@fukuro/core/dates";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@fukuro/core/dates";
 import { selectPendingChangeCount } from "@fukuro/core/store";
 import { useMutation } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
@@ -18,7 +18,7 @@ import { SettingsRow } from "./settings-row";
 
 const REFRESH_INTERVAL_MS = 10_000;
 
-const STATUS_APPEARANCES = {
+const STATUS_APPEARANCE = {
   failing: { icon: CloudAlert, tone: "danger" },
   pending: { icon: CloudUpload, tone: "coin" },
   neverSynced: { icon: CloudUpload, tone: "foregroundMuted" },
@@ -27,8 +27,8 @@ const STATUS_APPEARANCES = {
 
 function formatLastSync(t: TFunction, elapsedMs: number): string {
   const minutes = Math.floor(elapsedMs / MS_PER_MINUTE);
-  const hours = Math.floor(minutes / 60);
-  const days = Math.floor(hours / 24);
+  const hours = Math.floor(elapsedMs / MS_PER_HOUR);
+  const days = Math.floor(elapsedMs / MS_PER_DAY);
   if (days > 0) return t("settings.backup.lastSync.days", { count: days });
   if (hours > 0) return t("settings.backup.lastSync.hours", { hours });
   if (minutes > 0) return t("settings.backup.lastSync.minutes", { minutes });
@@ -45,7 +45,7 @@ export function BackupStatusRow(): ReactElement {
   // A missing connection is no failure: the offline banner explains it.
   const isFailing = useSyncStatus(({ error }) => error !== null && error.code !== "offline");
 
-  function getStatus(): keyof typeof STATUS_APPEARANCES {
+  function getStatus(): keyof typeof STATUS_APPEARANCE {
     if (isFailing) return "failing";
     if (pendingCount > 0) return "pending";
     return lastSyncedAt === null ? "neverSynced" : "synced";
@@ -54,7 +54,7 @@ export function BackupStatusRow(): ReactElement {
 
   return (
     <SettingsRow
-      {...STATUS_APPEARANCES[status]}
+      {...STATUS_APPEARANCE[status]}
       title={t(`settings.backup.status.${status}`, { count: pendingCount })}
       subtitle={
         lastSyncedAt === null
