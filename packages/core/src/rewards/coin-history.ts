@@ -5,8 +5,6 @@ import { isAvatarId, type AvatarId } from "./avatars";
 
 /** One purchase, or all of a day's session rewards, or all of its review rewards. */
 export interface CoinHistoryItem {
-  /** Unique within its day. */
-  readonly key: string;
   readonly reason: CoinReason;
   readonly entryCount: number;
   /** Negative for a purchase. */
@@ -38,15 +36,18 @@ function buildDay(date: LocalDate, dayEntries: readonly CoinEntry[]): CoinHistor
   const entriesByKey = groupBy(dayEntries, ({ id, reason }) =>
     reason === "purchase" ? id : reason,
   );
-  const items = Array.from(entriesByKey, ([key, entries]): CoinHistoryItem => {
-    const { reason, refId } = entries[0];
-    return {
-      key,
-      reason,
-      entryCount: entries.length,
-      amount: sumBy(entries, (entry) => entry.amount),
-      avatarId: reason === "purchase" && isAvatarId(refId) ? refId : null,
-    };
-  }).sort((left, right) => compareStrings(left.key, right.key));
+  const items = [...entriesByKey]
+    .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
+    .map(([, entries]) => buildItem(entries));
   return { date, items, netAmount: sumBy(items, (item) => item.amount) };
+}
+
+function buildItem(entries: readonly [CoinEntry, ...CoinEntry[]]): CoinHistoryItem {
+  const { reason, refId } = entries[0];
+  return {
+    reason,
+    entryCount: entries.length,
+    amount: sumBy(entries, (entry) => entry.amount),
+    avatarId: reason === "purchase" && isAvatarId(refId) ? refId : null,
+  };
 }

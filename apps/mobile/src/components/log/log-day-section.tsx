@@ -1,6 +1,5 @@
 import type { StudySession } from "@fukuro/core/records";
 import type { LogDay, LogEntry } from "@fukuro/core/sessions";
-import { useMappingHelper } from "@shopify/flash-list";
 import Trash from "lucide-react-native/icons/trash";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,19 +20,14 @@ interface LogDaySectionProps {
 
 export function LogDaySection({ day, onDelete }: LogDaySectionProps): ReactElement {
   const { formatDayLabel, formatDuration } = useFormatters();
-  // With session ids as keys, a recycled section would remount its rows.
-  const { getMappingKey } = useMappingHelper();
 
   return (
     <View className="pb-3">
       <Section title={formatDayLabel(day.date)} detail={formatDuration(day.totalMinutes)}>
         <ListCard>
+          {/* With index keys, FlashList reuses the rows when it recycles this section. */}
           {day.entries.map((entry, index) => (
-            <DeletableSessionRow
-              key={getMappingKey(entry.session.id, index)}
-              entry={entry}
-              onDelete={onDelete}
-            />
+            <DeletableSessionRow key={index} entry={entry} onDelete={onDelete} />
           ))}
         </ListCard>
       </Section>

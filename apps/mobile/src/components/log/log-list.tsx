@@ -1,14 +1,14 @@
 import { deleteSession } from "@fukuro/core/actions";
 import type { StudySession } from "@fukuro/core/records";
 import { type LogDay, selectLogDays } from "@fukuro/core/sessions";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { DeleteSessionSheet } from "~/components/sessions/delete-session-sheet";
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { useSyncRefreshControl } from "~/components/shell/use-sync-refresh-control";
-import { FlashListCell } from "~/components/ui/flash-list-cell";
+import { DayList } from "~/components/ui/day-list";
 import { useSelector } from "~/hooks/use-client";
 import { FLOATING_BUTTON_INSET, SCREEN_GUTTER } from "~/styles/tokens";
 
@@ -41,14 +41,10 @@ export function LogList({ materialId, query, onMaterialChange }: LogListProps): 
 
   return (
     <>
-      <FlashList
+      <DayList
         ref={listRef}
         data={days}
         renderItem={renderDay}
-        CellRendererComponent={FlashListCell}
-        keyExtractor={(day) => day.date}
-        // By default the list holds its position, which would hide a day added at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}

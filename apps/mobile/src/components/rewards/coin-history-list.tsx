@@ -1,11 +1,11 @@
 import { REVIEW_COINS, selectCoinHistory, SESSION_COINS } from "@fukuro/core/rewards";
-import { FlashList } from "@shopify/flash-list";
 import Coins from "lucide-react-native/icons/coins";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type ScrollViewProps, View } from "react-native";
 
 import { AddSessionButton } from "~/components/sessions/add-session-button";
+import { DayList } from "~/components/ui/day-list";
 import { EmptyState } from "~/components/ui/empty-state";
 import { useSelector } from "~/hooks/use-client";
 
@@ -17,13 +17,10 @@ export function CoinHistoryList({
   const days = useSelector(selectCoinHistory);
 
   return (
-    <FlashList
+    <DayList
       data={days}
-      keyExtractor={(day) => day.date}
       renderItem={({ item }) => <CoinHistorySection day={item} />}
       ListEmptyComponent={EmptyCoinHistory}
-      // By default the list would keep a new day hidden above the one that was first.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       // No row takes focus, so a keyboard scrolls the list by focusing it.
       tabIndex={0}
