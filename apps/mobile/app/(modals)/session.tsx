@@ -1,15 +1,16 @@
+import { findLiveRecord } from "@fukuro/core/records";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SessionForm } from "~/components/sessions/session-form";
 import type { SessionRouteParams } from "~/components/sessions/session-route";
 import { NotFoundScreen } from "~/components/shell/not-found-screen";
-import { useInitialRecord } from "~/hooks/use-initial-record";
+import { useInitialStoreState } from "~/hooks/use-client";
 
 export default function SessionRoute(): ReactElement {
-  const params = useLocalSearchParams<SessionRouteParams>();
-  const session = useInitialRecord("studySession", params.id);
-  if (params.id && !session) return <NotFoundScreen />;
+  const { id = "", ...params } = useLocalSearchParams<SessionRouteParams>();
+  const session = useInitialStoreState(({ tables }) => findLiveRecord(tables, "studySession", id));
+  if (id && !session) return <NotFoundScreen />;
 
   return <SessionForm session={session} params={params} />;
 }

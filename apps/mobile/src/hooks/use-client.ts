@@ -2,7 +2,7 @@ import type { Client } from "@fukuro/core/client";
 import type { Tables } from "@fukuro/core/records";
 import type { StoreState } from "@fukuro/core/store";
 import type { SyncStatus } from "@fukuro/core/sync";
-import { createContext } from "react";
+import { createContext, useState } from "react";
 import { useStore } from "zustand";
 
 import { useRequiredContext } from "./use-required-context";
@@ -24,6 +24,13 @@ export function useSelector<Arguments extends unknown[], Value>(
   ...args: Arguments
 ): Value {
   return useStoreState((state) => selector(state.tables, ...args));
+}
+
+/** Reads the store once, at mount, so that a later change cannot reset a form or move a row. */
+export function useInitialStoreState<Value>(selector: (state: StoreState) => Value): Value {
+  const { store } = useClient();
+  const [value] = useState(() => selector(store.getState()));
+  return value;
 }
 
 export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): Value {

@@ -1,3 +1,4 @@
 export * from "./log";
+export * from "./new-session";
 export * from "./session-form";
 export * from "./totals";

@@ -13,7 +13,7 @@ import { EmptyState } from "~/components/ui/empty-state";
 import { ListCard } from "~/components/ui/list-card";
 import { Section } from "~/components/ui/section";
 import { ShowAllButton } from "~/components/ui/show-all-button";
-import { useSelector } from "~/hooks/use-client";
+import { useInitialStoreState, useSelector } from "~/hooks/use-client";
 
 import { EarnedTitleRow } from "./earned-title-row";
 import { LockedTitleRow } from "./locked-title-row";
@@ -56,7 +56,7 @@ function EarnedTitleSection({ titles }: { titles: readonly EarnedTitle[] }): Rea
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // Its row stays after another title is equipped, so that the list does not jump.
-  const [initialEquippedId] = useState(useSelector(selectEquippedTitleId));
+  const initialEquippedId = useInitialStoreState(({ tables }) => selectEquippedTitleId(tables));
   const visibleTitles = titles.filter(
     ({ id }, index) => isExpanded || index < COLLAPSED_ROW_COUNT || id === initialEquippedId,
   );

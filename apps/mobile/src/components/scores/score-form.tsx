@@ -16,7 +16,7 @@ import { useStoreActions } from "~/components/shell/use-store-actions";
 import { FormScreen } from "~/components/ui/form-screen";
 import { TextField } from "~/components/ui/text-field";
 import { showToast } from "~/components/ui/toast";
-import { useClient } from "~/hooks/use-client";
+import { useInitialStoreState } from "~/hooks/use-client";
 import { useToday } from "~/hooks/use-today";
 
 import { DeleteScoreButton } from "./delete-score-button";
@@ -33,13 +33,13 @@ export function ScoreForm({ record, testKey }: ScoreFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatResult } = useScoreFormatters();
   const today = useToday();
-  const { store } = useClient();
   const { dispatch } = useStoreActions();
+  const defaultValues = useInitialStoreState(({ tables }) =>
+    record ? getScoreFormValues(record) : getNewScoreFormValues(tables, today, testKey),
+  );
   const form = useForm({
     resolver: zodResolver(createScoreFormSchema({ today, originalDate: record?.takenOn })),
-    defaultValues: record
-      ? getScoreFormValues(record)
-      : getNewScoreFormValues(store.getState().tables, today, testKey),
+    defaultValues,
   });
   const { control } = form;
 

@@ -2,6 +2,7 @@ import { saveSession } from "@fukuro/core/actions";
 import type { StudySession } from "@fukuro/core/records";
 import {
   createSessionFormSchema,
+  getNewSessionFormValues,
   getSessionFormValues,
   SESSION_MINUTES_RANGE,
 } from "@fukuro/core/sessions";
@@ -17,11 +18,10 @@ import { useStoreActions } from "~/components/shell/use-store-actions";
 import { FormScreen } from "~/components/ui/form-screen";
 import { MinutesField } from "~/components/ui/minutes-field";
 import { SwitchRow } from "~/components/ui/switch-row";
-import { useClient } from "~/hooks/use-client";
+import { useInitialStoreState } from "~/hooks/use-client";
 import { useToday } from "~/hooks/use-today";
 
 import { DeleteSessionButton } from "./delete-session-button";
-import { getInitialSessionValues } from "./initial-session-values";
 import { SessionMaterialField } from "./session-material-field";
 import { SessionNoteField } from "./session-note-field";
 import type { SessionRouteParams } from "./session-route";
@@ -36,14 +36,14 @@ interface SessionFormProps {
 export function SessionForm({ session, params }: SessionFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { store } = useClient();
   const { dispatch } = useStoreActions();
   const showSaveFeedback = useSaveFeedback();
+  const defaultValues = useInitialStoreState(({ tables }) =>
+    session ? getSessionFormValues(session) : getNewSessionFormValues(tables, today, params),
+  );
   const form = useForm({
     resolver: zodResolver(createSessionFormSchema({ today, originalDate: session?.studyDate })),
-    defaultValues: session
-      ? getSessionFormValues(session)
-      : getInitialSessionValues(store.getState().tables, params, today),
+    defaultValues,
   });
   const { control } = form;
   const isFromTimer = params.source === "timer";
