@@ -19,7 +19,6 @@ module.exports = {
     colors: Object.fromEntries(
       Object.keys(PALETTES.dark).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
     ),
-    fontFamily: { sans: [FONT_FAMILY] },
     fontSize: Object.fromEntries(
       Object.entries(TYPE_SCALE).map(([name, { fontSize, lineHeight }]) => [
         name,
@@ -27,6 +26,8 @@ module.exports = {
       ]),
     ),
     extend: {
+      // On a phone the preset extends `sans` with the system font, which only `extend` overrides.
+      fontFamily: { sans: [FONT_FAMILY] },
       colors: { transparent: "transparent" },
       spacing: { gutter: `${SCREEN_GUTTER}px`, floating: `${FLOATING_BUTTON_INSET}px` },
       borderRadius: Object.fromEntries(
