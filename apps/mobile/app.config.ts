@@ -5,6 +5,35 @@ import colors from "./src/styles/colors.json";
 
 const APPLICATION_ID = "app.fukuro.mobile";
 
+/** The template and the libraries' manifests declare these for features that the app lacks. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // expo-secure-store's biometric prompt
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // expo-application's install referrer
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // expo-notifications' launcher badges
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const fontDefinitions = [
   { weight: 400, name: "400Regular" },
   { weight: 500, name: "500Medium" },
@@ -36,16 +65,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/brand/adaptive-icon.png",
       backgroundColor: colors.dark.background,
     },
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-localization", { supportedLocales: ["en", "ja"] }],
+    // By default, Android mirrors the English layout on a phone set to Arabic or Hebrew.
+    ["expo-localization", { supportedLocales: ["en", "ja"], supportsRTL: false }],
     [
       "expo-notifications",
       {

@@ -29,7 +29,7 @@ test("the iOS project embeds the four font weights", () => {
   assert.equal(infoPlist.match(/Geist_\w+\.ttf/g)?.length, 4);
 });
 
-test("the Android manifest asks only for the network and vibration", () => {
+test("the Android app's own manifest asks only for the network and vibration", () => {
   const permissions = [...manifest.matchAll(/"android\.permission\.(\w+)"\/>/g)].map(
     (match) => match[1],
   );
@@ -41,4 +41,10 @@ test("the Android project embeds the four font weights", () => {
   const fileNames = readdirSync(path.join(androidDirectory, "res/font"));
 
   assert.equal(fileNames.filter((name) => name.endsWith(".ttf")).length, 4);
+});
+
+test("the Android layout stays left to right in every language", () => {
+  const strings = readFileSync(path.join(androidDirectory, "res/values/strings.xml"), "utf8");
+
+  assert.match(strings, /"ExpoLocalization_supportsRTL"[^>]*>false</);
 });
