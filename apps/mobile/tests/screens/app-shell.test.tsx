@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { buildLog } from "../support/build-log";
 import { advanceTime, pressButton } from "../support/interactions";
@@ -34,6 +35,15 @@ describe("the offline banner", () => {
 
     expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
+});
+
+test("a pull to refresh keeps its spinner from the first render", async () => {
+  await renderApp();
+
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+  await advanceTime(0);
 });
 
 describe("the recovery screen", () => {

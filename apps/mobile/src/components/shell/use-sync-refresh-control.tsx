@@ -1,5 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 
 import { useClient } from "~/hooks/use-client";
@@ -9,12 +8,19 @@ import { useColors } from "~/hooks/use-colors";
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const { sync } = useClient();
-  const { mutate, isPending } = useMutation({ mutationFn: () => sync.syncNow() });
+  // The spinner retracts unless `refreshing` turns true within `onRefresh`. A mutation's state is late.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await sync.syncNow();
+    setIsRefreshing(false);
+  }
 
   return (
     <RefreshControl
-      refreshing={isPending}
-      onRefresh={() => mutate()}
+      refreshing={isRefreshing}
+      onRefresh={() => void handleRefresh()}
       tintColor={colors.foregroundSubtle}
       colors={[colors.accent]}
       progressBackgroundColor={colors.muted}
