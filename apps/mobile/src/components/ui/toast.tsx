@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { AccessibilityInfo, Platform, Pressable, View } from "react-native";
 import { FadeInDown, FadeOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import { toast, Toaster } from "sonner-native";
 
 import { FLOATING_BUTTON_INSET, TAB_BAR_HEIGHT, type Tone } from "~/styles/tokens";
@@ -41,7 +42,22 @@ export function dismissToast(): void {
 export function ToastHost(): ReactElement {
   const offset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_INSET;
   return (
-    <Toaster position="bottom-center" visibleToasts={1} offset={offset} animation={ANIMATION} />
+    <Toaster
+      position="bottom-center"
+      visibleToasts={1}
+      offset={offset}
+      animation={ANIMATION}
+      ToasterOverlayWrapper={Platform.OS === "ios" ? ToastOverlay : undefined}
+    />
+  );
+}
+
+/** Draws above native modals. The default overlay would hide the rest of the app from VoiceOver. */
+function ToastOverlay({ children }: PropsWithChildren): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
   );
 }
 
