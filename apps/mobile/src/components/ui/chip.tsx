@@ -73,6 +73,7 @@ export function Chip({
           weight="medium"
           color={isSelected ? "background" : unselectedColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={isCompact ? 1.4 : 2}
           className="max-w-56 shrink"
         >
           {label}

@@ -1,9 +1,12 @@
 import { clsx } from "clsx";
 import { type ComponentProps, type ReactElement, type Ref, use } from "react";
-import { TextInput as NativeTextInput } from "react-native";
+import { Platform, TextInput as NativeTextInput } from "react-native";
 
 import { ColorSchemeContext, useColors } from "~/hooks/use-colors";
 import { TYPE_SCALE } from "~/styles/tokens";
+
+/** iOS lightens the selection color itself. Android paints it behind the text as given. */
+const SELECTION_ALPHA_HEX = Platform.OS === "android" ? "55" : "ff";
 
 export interface TextInputProps extends Omit<ComponentProps<typeof NativeTextInput>, "style"> {
   ref?: Ref<NativeTextInput>;
@@ -28,7 +31,9 @@ export function TextInput({
       style={{ color: colors.foreground, fontSize: TYPE_SCALE[variant].fontSize, width }}
       maxFontSizeMultiplier={variant === "hero" ? 1 : 2}
       placeholderTextColor={colors.foregroundSubtle}
-      selectionColor={colors.accent}
+      selectionColor={`${colors.accent}${SELECTION_ALPHA_HEX}`}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={use(ColorSchemeContext)}
       {...props}
     />
