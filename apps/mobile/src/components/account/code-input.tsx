@@ -70,6 +70,7 @@ export function CodeInput({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         selectionColor="transparent"
+        selectionHandleColor="transparent"
         // iOS sends no touches to a view with an opacity below 0.01. With tiny text, every tap
         // puts the caret at the end.
         className="absolute inset-0 !text-[1px] !text-transparent opacity-[0.02]"
