@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { PropsWithChildren, ReactElement } from "react";
@@ -14,6 +15,7 @@ import { Text } from "./text";
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
+const BOTTOM_MARGIN = 16;
 const ANIMATION = { enter: FadeInDown.duration(200), exit: FadeOutDown.duration(150) };
 
 interface ToastProps {
@@ -38,9 +40,12 @@ export function dismissToast(): void {
   toast.dismiss();
 }
 
-/** Draws toasts within reach of a thumb, above the tab bar and the floating buttons. */
+/** Draws toasts within reach of a thumb, above the controls at the bottom of the screen. */
 export function ToastHost(): ReactElement {
-  const offset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_INSET;
+  const [groupName, screenName]: string[] = useSegments();
+  const hasBottomControls = groupName !== "(screens)" || screenName === "timer";
+  const clearance = hasBottomControls ? TAB_BAR_HEIGHT + FLOATING_BUTTON_INSET : BOTTOM_MARGIN;
+  const offset = useSafeAreaInsets().bottom + clearance;
   return (
     <Toaster
       position="bottom-center"
