@@ -21,6 +21,8 @@ export interface Formatters {
   formatDate: (date: LocalDate) => string;
   /** "Jan 21", in any year */
   formatMonthDay: (date: LocalDate) => string;
+  /** "Jan 21", and "1/21" in Japanese, for a narrow column */
+  formatCompactMonthDay: (date: LocalDate) => string;
   /** "Jan 21, 2027", in any year */
   formatFullDate: (date: LocalDate) => string;
   /** "Oct 3 – Nov 2" */
@@ -91,6 +93,10 @@ export function createFormatters({ t, language }: i18n, today: LocalDate): Forma
     formatNumber: (value) => numberFormatter.format(value),
     formatMonth: (month) => formatShortMonth(`${month}-01`),
     formatYearMonth: (month) => formatLongMonth(`${month}-01`),
+    formatCompactMonthDay(date) {
+      const [, month, day] = date.split("-").map(Number);
+      return t("formats.compactMonthDay", { monthName: formatShortMonth(date), month, day });
+    },
     formatSignedNumber(value) {
       if (value === 0) return "±0";
       return `${value > 0 ? "+" : "−"}${numberFormatter.format(Math.abs(value))}`;

@@ -18,7 +18,7 @@ export function SavedSessionSummary({ result }: { result: SaveSessionResult }): 
   const { session, material, coinsEarned, isCoinCapApplied, hasCrossedDailyGoal, nextReviewDate } =
     result;
   const { t } = useTranslation();
-  const { formatDuration, formatMonthDay } = useFormatters();
+  const { formatDuration, formatCompactMonthDay } = useFormatters();
   const today = useToday();
 
   const messageParts = [
@@ -52,7 +52,7 @@ export function SavedSessionSummary({ result }: { result: SaveSessionResult }): 
           </Text>
           <ForgettingCurve
             labels={curveDates.map((date) =>
-              date === today ? t("formats.today") : formatMonthDay(date),
+              date === today ? t("formats.today") : formatCompactMonthDay(date),
             )}
           />
         </Card>
