@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { isInRange, isLocalDate, type DateRange, type LocalDate } from "../dates";
-import { parseTypedNumber } from "./numbers";
+import { parseTypedMinutes } from "./numbers";
 import { validateText } from "./text";
 import type { ValidationCode } from "./validation-codes";
 
@@ -45,11 +45,11 @@ export function createField<Value>(
     .superRefine((value, context) => reportIssue(context, validate(value)));
 }
 
-export function createIntegerField(
+export function createMinutesField(
   { min, max }: NumberRange,
   invalidCode: ValidationCode,
 ): z.ZodType<number, string> {
-  return createField(parseTypedNumber, (value) =>
+  return createField(parseTypedMinutes, (value) =>
     Number.isInteger(value) && min <= value && value <= max ? null : invalidCode,
   );
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { LocalDate } from "../dates";
-import { createDateField, parseTypedNumber, reportIssue, type DateFieldOptions } from "../input";
+import { createDateField, parseTypedScore, reportIssue, type DateFieldOptions } from "../input";
 import type { ExamTarget } from "../records";
 import { getTestFormValues, testFieldsSchema, toTestIdentity, validateScore } from "./test-fields";
 import type { TestFormValues } from "./test-fields";
@@ -18,7 +18,7 @@ export function createExamTargetFormSchema(
   return testFieldsSchema
     .safeExtend({
       examDate: createDateField("future", dateOptions),
-      targetScore: z.string().transform(parseTypedNumber),
+      targetScore: z.string().transform(parseTypedScore),
     })
     .superRefine((values, context) => {
       reportIssue(context, validateScore(values, values.targetScore), "targetScore");

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { LocalDate } from "../dates";
-import { createDateField, createNoteField, parseTypedNumber, reportIssue } from "../input";
+import { createDateField, createNoteField, parseTypedScore, reportIssue } from "../input";
 import type { DateFieldOptions } from "../input";
 import type { EntityData, Tables } from "../records";
 import { selectExamCountdown } from "./exam-countdown";
@@ -24,7 +24,7 @@ export function createScoreFormSchema(
 ): z.ZodType<ScoreInput, ScoreFormValues> {
   return testFieldsSchema
     .safeExtend({
-      score: z.string().transform(parseTypedNumber),
+      score: z.string().transform(parseTypedScore),
       takenOn: createDateField("past", dateOptions),
       note: createNoteField(MAX_SCORE_NOTE_LENGTH, "scoreNoteTooLong"),
     })

@@ -4,7 +4,7 @@ import type { LocalDate } from "../dates";
 import {
   createDateField,
   createField,
-  createIntegerField,
+  createMinutesField,
   createNoteField,
   reportIssue,
   validateName,
@@ -47,7 +47,7 @@ export function createSessionFormSchema(
       newMaterialName: z.string().trim(),
       newMaterialType: z.enum(MATERIAL_TYPES),
       studyDate: createDateField("past", dateOptions),
-      minutes: createIntegerField(SESSION_MINUTES_RANGE, "minutesInvalid"),
+      minutes: createMinutesField(SESSION_MINUTES_RANGE, "minutesInvalid"),
       note: createNoteField(MAX_SESSION_NOTE_LENGTH, "sessionNoteTooLong"),
       scheduleReviews: z.boolean(),
     })

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { createIntegerField, type NumberRange } from "../input";
+import { createMinutesField, type NumberRange } from "../input";
 
 export const DAILY_GOAL_RANGE: NumberRange = { min: 5, max: 600 };
 
 export const dailyGoalFormSchema = z.object({
-  dailyGoalMinutes: createIntegerField(DAILY_GOAL_RANGE, "dailyGoalInvalid"),
+  dailyGoalMinutes: createMinutesField(DAILY_GOAL_RANGE, "dailyGoalInvalid"),
 });
 
 export type DailyGoalFormValues = z.input<typeof dailyGoalFormSchema>;

@@ -1,4 +1,4 @@
-import { type NumberRange, parseTypedNumber } from "@fukuro/core/input";
+import { type NumberRange, parseTypedMinutes, parseTypedNumber } from "@fukuro/core/input";
 import { clsx } from "clsx";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -39,7 +39,8 @@ export function MinutesField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const errorMessage = useValidationMessage(fieldState.error);
   const text: string = value;
-  const minutes = parseTypedNumber(text) || 0;
+  const minutes = parseTypedMinutes(text) || 0;
+  const hasTypedUnit = minutes > 0 && Number.isNaN(parseTypedNumber(text));
 
   function setMinutes(nextMinutes: number): void {
     playSelectionHaptic();
@@ -73,7 +74,7 @@ export function MinutesField<Values extends FieldValues, Output>({
             className="h-[68px] min-w-11 shrink p-0 text-center"
           />
           <Text weight="semibold" color="foregroundSubtle" className="pt-5">
-            {t("formats.minuteUnit")}
+            {hasTypedUnit ? "" : t("formats.minuteUnit")}
           </Text>
         </View>
         <IconButton
