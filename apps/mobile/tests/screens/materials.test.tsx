@@ -136,3 +136,14 @@ describe("deleting", () => {
     expect(screen.getByText("Add your first material")).toBeVisible();
   });
 });
+
+test("refuses a second material with the same name", async () => {
+  await renderApp({ url: "/material", tables: buildLog([]) });
+  await typeText("Material name", "word book");
+
+  await pressButton("Save");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "You already have a material with this name.",
+  );
+});

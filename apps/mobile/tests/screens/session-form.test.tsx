@@ -207,3 +207,23 @@ describe("editing", () => {
     expect(screen.getByText("There’s nothing here")).toBeVisible();
   });
 });
+
+test("a new material's name that already exists names the material that gets the session", async () => {
+  await openNewForm();
+  await pressControl("radio", "New material");
+
+  await typeText("Material name", "word book");
+
+  expect(
+    screen.getByText("You already have “Word Book”. This study is added to it."),
+  ).toBeVisible();
+});
+
+test("a duration typed with units is saved in minutes", async () => {
+  const { listSessions } = await openNewForm();
+  await typeText("Minutes", "１時間２０分");
+
+  await pressButton("Save");
+
+  expect(listSessions()).toMatchObject([{ minutes: 80 }]);
+});

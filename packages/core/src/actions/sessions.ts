@@ -1,4 +1,5 @@
 import type { LocalDate } from "../dates";
+import { type MaterialInput, selectMaterialByName } from "../materials";
 import { selectDailyGoalProgress } from "../progress";
 import { findLiveRecord, findRecord, isLive } from "../records";
 import type { Material, RecordChange, StudySession, Tables } from "../records";
@@ -94,10 +95,18 @@ export const deleteSession: Action<{ id: string }> = (tables, { id }, { now }) =
 };
 
 const resolveMaterial: Action<SessionInput["material"], Material> = (tables, input, context) => {
-  if (!("id" in input)) return saveMaterial(tables, input, context);
+  if (!("id" in input)) return findOrCreateMaterial(tables, input, context);
   const material = findRecord(tables, "material", input.id);
   if (!material) throw new Error(`Session refers to an unknown material: materialId=${input.id}`);
   return { changes: [], result: material };
+};
+
+/** A second material with the same name would split its totals, so the existing one is used. */
+const findOrCreateMaterial: Action<MaterialInput, Material> = (tables, input, context) => {
+  const existing = selectMaterialByName(tables, input.name);
+  if (!existing) return saveMaterial(tables, input, context);
+  if (existing.archived) return saveMaterial(tables, { ...existing, archived: false }, context);
+  return { changes: [], result: existing };
 };
 
 function crossesDailyGoal(tables: Tables, session: StudySession, today: LocalDate): boolean {

@@ -32,6 +32,15 @@ export function foldText(text: string): string {
   return text.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/[–—−]/g, "-");
 }
 
+/** True for names that differ only in case, width, spacing or invisible characters. */
+export function areNamesEquivalent(left: string, right: string): boolean {
+  return foldName(left) === foldName(right);
+}
+
+function foldName(name: string): string {
+  return foldText(name).replace(INVISIBLE_CHARACTERS, "").replace(/\s/g, "");
+}
+
 export function validateText(
   text: string,
   maxLength: number,
@@ -43,5 +52,6 @@ export function validateText(
 
 /** Validates the trimmed name of a material or a custom test. */
 export function validateName(name: string): ValidationCode | null {
-  return name === "" ? "nameRequired" : validateText(name, MAX_NAME_LENGTH, "nameTooLong");
+  if (normalizeTypedText(name) === "") return "nameRequired";
+  return validateText(name, MAX_NAME_LENGTH, "nameTooLong");
 }

@@ -5,6 +5,8 @@ export const VALIDATION_CODES = [
   "dateInPast",
   "dateInvalid",
   "emailInvalid",
+  "materialNameArchived",
+  "materialNameTaken",
   "materialRequired",
   "minutesInvalid",
   "nameRequired",

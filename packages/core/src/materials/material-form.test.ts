@@ -1,7 +1,9 @@
 import limitCases from "@fukuro/api-spec/limit-cases.json";
 
-import { getFormErrors } from "../tests";
-import { materialFormSchema } from "./material-form";
+import { buildMaterial, buildTables, DELETED, getFormErrors } from "../tests";
+import { createMaterialFormSchema } from "./material-form";
+
+const materialFormSchema = createMaterialFormSchema(buildTables());
 
 describe("the material form", () => {
   it.each(limitCases.materialName)(
@@ -21,10 +23,40 @@ describe("the material form", () => {
 
   it.each([
     [" \u3000", "nameRequired"],
+    ["\u200b", "nameRequired"],
     ["a".repeat(41), "nameTooLong"],
     ["a\0b", "unsupportedCharacter"],
     ["owl \ud83e", "unsupportedCharacter"],
   ])("refuses %j with %s", (name, expected) => {
     expect(getFormErrors(materialFormSchema, { name, type: "app" })).toEqual({ name: expected });
+  });
+});
+
+describe("the name of an existing material", () => {
+  function getNameError(name, { existing = {}, originalName = "" } = {}) {
+    const tables = buildTables({ material: [buildMaterial({ name: "Word Book", ...existing })] });
+    return getFormErrors(createMaterialFormSchema(tables, originalName), { name, type: "app" })
+      .name;
+  }
+
+  it.each(["Word Book", "word  book", "ＷｏｒｄＢｏｏｋ"])(
+    "is refused when typed as %j",
+    (name) => {
+      expect(getNameError(name)).toBe("materialNameTaken");
+    },
+  );
+
+  it("has its own error if that material is archived", () => {
+    expect(getNameError("Word Book", { existing: { archived: true } })).toBe(
+      "materialNameArchived",
+    );
+  });
+
+  it("is accepted after that material is deleted", () => {
+    expect(getNameError("Word Book", { existing: DELETED })).toBeUndefined();
+  });
+
+  it("is accepted in that material's own form", () => {
+    expect(getNameError("WORD BOOK", { originalName: "Word Book" })).toBeUndefined();
   });
 });

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { createField, validateName } from "../input";
-import type { MaterialType } from "../records";
+import { areNamesEquivalent, createField, validateName, type ValidationCode } from "../input";
+import type { MaterialType, Tables } from "../records";
+import { selectMaterialByName } from "./selectors";
 
 export const MATERIAL_TYPES = [
   "textbook",
@@ -11,10 +12,27 @@ export const MATERIAL_TYPES = [
   "other",
 ] as const satisfies readonly MaterialType[];
 
-export const materialFormSchema = z.object({
-  name: createField((text) => text.trim(), validateName),
-  type: z.enum(MATERIAL_TYPES),
-});
+export interface MaterialInput {
+  name: string;
+  type: MaterialType;
+}
 
-export type MaterialFormValues = z.input<typeof materialFormSchema>;
-export type MaterialInput = z.output<typeof materialFormSchema>;
+/** `originalName` stays valid, since another device may have added a material with the same name. */
+export function createMaterialFormSchema(
+  tables: Tables,
+  originalName = "",
+): z.ZodType<MaterialInput, MaterialInput> {
+  function validateUniqueName(name: string): ValidationCode | null {
+    const existing = selectMaterialByName(tables, name);
+    if (!existing || areNamesEquivalent(name, originalName)) return null;
+    return existing.archived ? "materialNameArchived" : "materialNameTaken";
+  }
+
+  return z.object({
+    name: createField(
+      (text) => text.trim(),
+      (name) => validateName(name) ?? validateUniqueName(name),
+    ),
+    type: z.enum(MATERIAL_TYPES),
+  });
+}

@@ -1,3 +1,4 @@
+import { areNamesEquivalent } from "../input";
 import {
   compareMaterials,
   compareSessionsByRecency,
@@ -42,6 +43,14 @@ export function selectMaterialSummaries(tables: Tables): readonly MaterialSummar
 
 export function selectMaterialSummary(tables: Tables, id: string): MaterialSummary | undefined {
   return selectMaterialSummaries(tables).find(({ material }) => material.id === id);
+}
+
+/** Two offline devices can each add the name, and then an active material is preferred. */
+export function selectMaterialByName(tables: Tables, name: string): Material | undefined {
+  const matches = selectMaterialSummaries(tables)
+    .map(({ material }) => material)
+    .filter((material) => areNamesEquivalent(material.name, name));
+  return matches.find(({ archived }) => !archived) ?? matches[0];
 }
 
 /** The summary for `id`, or that of the first active material if `id` is null or unknown. */

@@ -34,7 +34,7 @@ export interface SessionInput extends Pick<
   StudySession,
   "studyDate" | "minutes" | "note" | "scheduleReviews"
 > {
-  /** An existing material, or one to create with the session. */
+  /** An existing material, or one to create with the session unless its name exists. */
   readonly material: { readonly id: string } | MaterialInput;
 }
 

@@ -1,5 +1,5 @@
 import { saveMaterial, setMaterialArchived } from "@fukuro/core/actions";
-import type { MaterialFormValues, MaterialInput } from "@fukuro/core/materials";
+import type { MaterialInput } from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
@@ -16,7 +16,7 @@ import { showToast } from "~/components/ui/toast";
 
 interface ArchiveMaterialCardProps {
   material: Material;
-  handleSubmit: UseFormHandleSubmit<MaterialFormValues, MaterialInput>;
+  handleSubmit: UseFormHandleSubmit<MaterialInput>;
 }
 
 /** Archives or unarchives the material. It submits the form, so that no edit is lost. */

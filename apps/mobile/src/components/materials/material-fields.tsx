@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "@fukuro/core/input";
 import { MATERIAL_TYPES } from "@fukuro/core/materials";
 import type { MaterialType } from "@fukuro/core/records";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   type Control,
   type FieldPathByValue,
@@ -22,6 +22,8 @@ interface MaterialFieldsProps<Values extends FieldValues, Output> {
   nameField: FieldPathByValue<Values, string>;
   typeField: FieldPathByValue<Values, MaterialType>;
   autoFocus: boolean;
+  /** Shown under the name. */
+  nameHint?: ReactNode;
 }
 
 /** A material's name and type, in its own form or in the session form. */
@@ -30,6 +32,7 @@ export function MaterialFields<Values extends FieldValues, Output>({
   nameField,
   typeField,
   autoFocus,
+  nameHint,
 }: MaterialFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: typeField });
@@ -45,6 +48,7 @@ export function MaterialFields<Values extends FieldValues, Output>({
         autoFocus={autoFocus}
         enterKeyHint="done"
       />
+      {nameHint}
       <Field label={t("materials.type")}>
         <ChipGroup>
           {MATERIAL_TYPES.map((type) => (

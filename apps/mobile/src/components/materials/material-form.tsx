@@ -1,5 +1,5 @@
 import { saveMaterial } from "@fukuro/core/actions";
-import { materialFormSchema, selectMaterialSummary } from "@fukuro/core/materials";
+import { createMaterialFormSchema, selectMaterialSummary } from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
@@ -11,7 +11,7 @@ import { useStoreActions } from "~/components/shell/use-store-actions";
 import { FormScreen } from "~/components/ui/form-screen";
 import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
-import { useSelector } from "~/hooks/use-client";
+import { useSelector, useStoreState } from "~/hooks/use-client";
 
 import { ArchiveMaterialCard } from "./archive-material-card";
 import { DeleteMaterialButton } from "./delete-material-button";
@@ -25,10 +25,11 @@ interface MaterialFormProps {
 export function MaterialForm({ material }: MaterialFormProps): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
+  const tables = useStoreState((state) => state.tables);
   const summary = useSelector(selectMaterialSummary, material?.id ?? "");
   const hasSessions = summary !== undefined && summary.sessionCount > 0;
   const form = useForm({
-    resolver: zodResolver(materialFormSchema),
+    resolver: zodResolver(createMaterialFormSchema(tables, material?.name)),
     defaultValues: { name: material?.name ?? "", type: material?.type ?? "textbook" },
   });
 

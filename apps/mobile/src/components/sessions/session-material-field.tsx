@@ -14,6 +14,7 @@ import { Field } from "~/components/ui/field";
 import { useSelector } from "~/hooks/use-client";
 import { useValidationMessage } from "~/hooks/use-validation-message";
 
+import { ExistingMaterialHint } from "./existing-material-hint";
 import type { SessionFormControl } from "./session-form-control";
 
 const MAX_CHIP_COUNT = 3;
@@ -69,6 +70,7 @@ export function SessionMaterialField({ control }: { control: SessionFormControl 
           nameField="newMaterialName"
           typeField="newMaterialType"
           autoFocus
+          nameHint={<ExistingMaterialHint control={control} />}
         />
       )}
       {isPickerOpen && (
