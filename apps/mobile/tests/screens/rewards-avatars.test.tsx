@@ -1,7 +1,7 @@
 import { buildCoinEntry, buildTables } from "@fukuro/core/tests";
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../support/interactions";
+import { pressButton, waitForDoubleTapTimeout } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 function renderRewards(balance) {
@@ -46,7 +46,15 @@ describe("a purchase", () => {
     expect(screen.getByLabelText("Cat: Owned")).toBeOnTheScreen();
   });
 
+  test("does not equip the avatar on a double tap", async () => {
+    await pressButton("Use Cat");
+
+    expect(screen.getByLabelText("Cat: Owned")).toBeOnTheScreen();
+  });
+
   test("offers to equip the avatar", async () => {
+    await waitForDoubleTapTimeout();
+
     await pressButton("Use Cat");
 
     expect(screen.getByRole("button", { name: "Cat: In use" })).toBeVisible();

@@ -3,7 +3,12 @@ import { buildOwnedItem, buildProfile, buildScore, buildTables } from "@fukuro/c
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildLog } from "../support/build-log";
-import { pressButton, selectSegment, setAppState } from "../support/interactions";
+import {
+  pressButton,
+  selectSegment,
+  setAppState,
+  waitForDoubleTapTimeout,
+} from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
 async function renderTitles(tables) {
@@ -37,6 +42,26 @@ test("an equipped title shows on Home", async () => {
   fireEvent.press(screen.getByLabelText("Home"));
 
   expect(screen.getByRole("heading", { name: "Ten Hours In" })).toBeVisible();
+});
+
+test("an unequipped title is gone from Home", async () => {
+  await renderTitles(buildLog([{ minutes: 600 }]));
+  await pressButton("Use Ten Hours In");
+  await waitForDoubleTapTimeout();
+
+  await pressButton("Stop using Ten Hours In");
+  fireEvent.press(screen.getByLabelText("Home"));
+
+  expect(screen.getByRole("heading", { name: /^Welcome/ })).toBeVisible();
+});
+
+test("a double tap on Use leaves the title equipped", async () => {
+  await renderTitles(buildLog([{ minutes: 600 }]));
+  await pressButton("Use Ten Hours In");
+
+  await pressButton("Stop using Ten Hours In");
+
+  expect(screen.getByText("In use")).toBeVisible();
 });
 
 describe("five earned titles", () => {

@@ -10,6 +10,7 @@ import {
   pressControl,
   setAppState,
   typeText,
+  waitForDoubleTapTimeout,
 } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
@@ -177,9 +178,19 @@ describe("after Finish", () => {
   });
 });
 
+test("a double tap on Start does not reach Discard", async () => {
+  await renderApp({ url: "/timer" });
+  await pressButton("Start");
+
+  await pressButton("Discard");
+
+  expect(screen.queryByText("Discard this timer?")).toBeNull();
+});
+
 describe("Discard", () => {
   beforeEach(async () => {
     await renderRunningTimer();
+    await waitForDoubleTapTimeout();
     await pressButton("Discard");
   });
 

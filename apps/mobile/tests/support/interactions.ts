@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus, DeviceEventEmitter } from "react-native";
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "~/components/ui/double-tap-guard";
+
 /** Runs the timers and promises that are due within `durationMs`. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -16,6 +18,11 @@ export async function pressControl(
 
 export async function pressButton(name: string | RegExp) {
   await pressControl("button", name);
+}
+
+/** Waits until a press no longer counts as the second tap of a double tap. */
+export async function waitForDoubleTapTimeout() {
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** On iOS the segments are drawn natively, so the test sends the control's own event. */

@@ -8,6 +8,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
+import { DoubleTapGuard } from "~/components/ui/double-tap-guard";
 import { Sheet, useSheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { playSelectionHaptic, playSuccessHaptic } from "~/lib/haptics";
@@ -53,7 +54,8 @@ export function AvatarSheet({ avatar, onDismiss }: AvatarSheetProps): ReactEleme
     if (wasEquipped) {
       return <Button label={t("common.close")} variant="secondary" onPress={() => sheet.close()} />;
     }
-    return <Button label={t("rewards.equipLabel", { name })} onPress={handleEquip} />;
+    const equipButton = <Button label={t("rewards.equipLabel", { name })} onPress={handleEquip} />;
+    return isNewlyOwned ? <DoubleTapGuard>{equipButton}</DoubleTapGuard> : equipButton;
   }
 
   return (

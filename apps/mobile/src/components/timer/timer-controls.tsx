@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
+import { DoubleTapGuard } from "~/components/ui/double-tap-guard";
 
 import type { TimerActions } from "./use-timer";
 
@@ -57,11 +58,13 @@ export function TimerControls({ timer, actions }: TimerControlsProps): ReactElem
               />
             </View>
           </View>
-          <Button
-            label={t("common.discard")}
-            variant="ghost"
-            onPress={() => setIsConfirming(true)}
-          />
+          <DoubleTapGuard>
+            <Button
+              label={t("common.discard")}
+              variant="ghost"
+              onPress={() => setIsConfirming(true)}
+            />
+          </DoubleTapGuard>
         </>
       ) : (
         <Button label={t("timer.start")} icon={Play} onPress={actions.onStart} />
