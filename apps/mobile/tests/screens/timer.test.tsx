@@ -154,7 +154,23 @@ describe("after Finish", () => {
     expect(screen.getByRole("timer")).toHaveTextContent("12:08");
   });
 
-  test("more than 600 minutes need a correction", async () => {
+  test("the form asks at once for a correction of more than 600 minutes", async () => {
+    await renderRunningTimer({ now: "2027-01-10T11:00:00+09:00" });
+
+    await pressButton("Finish");
+
+    expect(screen.getByText("The timer ran for 12 h")).toBeVisible();
+  });
+
+  test("the form asks for no correction of 600 minutes", async () => {
+    await renderRunningTimer({ now: "2027-01-10T09:00:00+09:00" });
+
+    await pressButton("Finish");
+
+    expect(screen.queryByText(/^The timer ran for/)).toBeNull();
+  });
+
+  test("more than 600 minutes cannot be saved", async () => {
     await renderRunningTimer({ now: "2027-01-10T11:00:00+09:00" });
     await pressButton("Finish");
 

@@ -15,6 +15,7 @@ import { View } from "react-native";
 import { PastDateField } from "~/components/calendar/past-date-field";
 import { SessionReviewList } from "~/components/reviews/session-review-list";
 import { useStoreActions } from "~/components/shell/use-store-actions";
+import { TimerOverrunCard } from "~/components/timer/timer-overrun-card";
 import { FormScreen } from "~/components/ui/form-screen";
 import { MinutesField } from "~/components/ui/minutes-field";
 import { SwitchRow } from "~/components/ui/switch-row";
@@ -61,6 +62,7 @@ export function SessionForm({ session, params }: SessionFormProps): ReactElement
         return outcome.isSaved;
       }}
     >
+      {isFromTimer && <TimerOverrunCard minutes={Number(params.minutes)} />}
       <SessionMaterialField control={control} />
       <MinutesField
         control={control}
