@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildLog } from "../support/build-log";
-import { advanceTime, pressButton } from "../support/interactions";
+import { advanceTime, pressButton, waitForDoubleTapTimeout } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
 const OFFLINE_MESSAGE = "Offline – changes will sync.";
@@ -51,16 +51,59 @@ describe("the recovery screen", () => {
   beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
   afterEach(() => console.error.mockRestore());
 
-  test("explains unreadable data and leaves it unchanged", async () => {
+  /** Syncs one session, overwrites the value of `key`, and launches the app again. */
+  async function relaunchWithStoredValue(key, value) {
     const services = await renderApp({ tables: buildLog([{}]) });
     screen.unmount();
-    for (const key of services.storage.getAllKeys()) services.storage.set(key, "{");
+    services.storage.set(key, value);
     const entries = services.storage.getEntries();
-
     await renderApp({ services });
+    return { storage: services.storage, entries };
+  }
+
+  async function continueFromBackup() {
+    await pressButton("Use my backup");
+    await waitForDoubleTapTimeout();
+    await pressButton("Continue from backup");
+  }
+
+  test("explains unreadable data and leaves it unchanged", async () => {
+    const { storage, entries } = await relaunchWithStoredValue("account", "{");
 
     expect(screen.getByText("Your log couldn’t be opened")).toBeVisible();
-    expect(services.storage.getEntries()).toEqual(entries);
+    expect(storage.getEntries()).toEqual(entries);
+  });
+
+  test("changes nothing before the use of the backup is confirmed", async () => {
+    const { storage, entries } = await relaunchWithStoredValue("account", "{");
+
+    await pressButton("Use my backup");
+
+    expect(storage.getEntries()).toEqual(entries);
+  });
+
+  test("opens the server's copy after the confirmation", async () => {
+    await relaunchWithStoredValue("account", "{");
+
+    await continueFromBackup();
+
+    expect(screen.getByRole("button", { name: "Balance: 10 coins" })).toBeVisible();
+  });
+
+  test("asks for free space if the unreadable data cannot be kept", async () => {
+    const { storage } = await relaunchWithStoredValue("account", "{");
+    storage.failAfterWrites(0);
+
+    await continueFromBackup();
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Free up some space/);
+  });
+
+  test("does not offer the backup for data of a newer version", async () => {
+    await relaunchWithStoredValue("formatVersion", "2");
+
+    expect(screen.getByText("Update Fukuro to open your log")).toBeVisible();
+    expect(screen.queryByText("Use my backup")).toBeNull();
   });
 
   test("returns to the app after a failed render", async () => {

@@ -13,5 +13,5 @@ export async function deleteAccount(dependencies: SyncDependencies): Promise<voi
       if (!isUnauthorized(error)) throw error;
     });
   }
-  store.commit(createStateAfterDeletion(dependencies, credentials?.userId ?? null));
+  store.commitDeletion(createStateAfterDeletion(dependencies, credentials?.userId ?? null));
 }

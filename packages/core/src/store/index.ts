@@ -1,5 +1,6 @@
 export type { KeyValueStorage } from "./journaled-storage";
 export * from "./notices";
+export { quarantineStoredData } from "./quarantine";
 export * from "./queue";
 export * from "./record-keys";
 export { removeRejectedRecords } from "./rejected-records";

@@ -1,6 +1,6 @@
 import { parseStoredValue } from "./stored-value";
 
-const JOURNAL_KEY = "journal";
+export const JOURNAL_KEY = "journal";
 
 /** The part of react-native-mmkv that the store uses. Each call is atomic on its own. */
 export interface KeyValueStorage {

@@ -4,9 +4,14 @@ import type { Action, ActionContext } from "../actions";
 import { getLocalDate } from "../dates";
 import type { DeviceLocale, Tables } from "../records";
 import { selectTimeZone } from "../settings";
-import { createJournaledStorage, type KeyValueStorage } from "./journaled-storage";
+import {
+  createJournaledStorage,
+  type KeyValueStorage,
+  type StorageWrite,
+} from "./journaled-storage";
 import { applyLocalChanges, applyTitleUnlocks } from "./local-changes";
 import { removeNotice } from "./notices";
+import { QUARANTINE_KEY } from "./quarantine";
 import { createInitialState } from "./state";
 import type { AccountState, DeviceState, Notice, StoreState } from "./state";
 import { listStorageWrites, readState } from "./storage-format";
@@ -41,6 +46,8 @@ export interface Store extends Omit<StoreApi<StoreState>, "setState"> {
   updateAccount(patch: Partial<AccountState>): void;
   /** For the sync and account modules. It queues nothing but the titles that `patch` unlocks. */
   commit(patch: Partial<StoreState>): void;
+  /** Commits the state after an account deletion, and removes any quarantined data with it. */
+  commitDeletion(state: StoreState): void;
 }
 
 /** Throws a `StoredDataError`, without writing, if the stored data is newer or unreadable. */
@@ -60,14 +67,18 @@ export function openStore(dependencies: StoreDependencies): Store {
     return { now, today: getLocalDate(now, timeZone), generateId };
   }
 
-  function commit(patch: Partial<StoreState>): void {
+  function commit(patch: Partial<StoreState>, extraWrites: StorageWrite[] = []): void {
     const previous = getState();
     let next = { ...previous, ...patch };
     if (next.tables !== previous.tables) {
       next = applyTitleUnlocks(next, createActionContext(next.tables));
     }
-    storage.writeBatch(listStorageWrites(previous, next));
+    storage.writeBatch([...listStorageWrites(previous, next), ...extraWrites]);
     setState(next);
+  }
+
+  function commitDeletion(state: StoreState): void {
+    commit(state, [[QUARANTINE_KEY, null]]);
   }
 
   function dispatch<Input, Result>(
@@ -107,5 +118,6 @@ export function openStore(dependencies: StoreDependencies): Store {
     dismissNotice,
     updateAccount,
     commit,
+    commitDeletion,
   };
 }

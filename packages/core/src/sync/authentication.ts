@@ -33,7 +33,7 @@ export async function runAuthenticated<Result>(
       const ownsRecords = store.getState().account.userId === credentials.userId;
       if (error.code === "account_deleted" && ownsRecords) {
         const state = createStateAfterDeletion(dependencies, credentials.userId);
-        store.commit(addNotice(state, { type: "accountDeleted" }));
+        store.commitDeletion(addNotice(state, { type: "accountDeleted" }));
       }
     }
   }
