@@ -65,7 +65,8 @@ export async function createSyncedDevice(options?: Parameters<typeof createTestD
 
 /** Logs a session with a new material. */
 export function logSession({ store }: TestDevice, fields: Partial<SessionInput> = {}) {
-  const material = { name: "Word Book", type: "textbook" } as const;
+  const materialCount = listLiveRecords(store.getState().tables.material).length;
+  const material = { name: `Word Book ${materialCount + 1}`, type: "textbook" } as const;
   return store.dispatch(saveSession, buildSessionInput({ material, ...fields })).session;
 }
 
