@@ -9,6 +9,8 @@ export interface DailyGoalProgress {
   readonly remainingMinutes: number;
   /** From 0 to 1. */
   readonly ratio: number;
+  /** Rounded down, and above 100 once the goal is exceeded. */
+  readonly percent: number;
   readonly isReached: boolean;
 }
 
@@ -23,6 +25,7 @@ export const getDailyGoalProgress = memoize(
     goalMinutes,
     remainingMinutes: Math.max(0, goalMinutes - minutes),
     ratio: Math.min(1, minutes / goalMinutes),
+    percent: Math.floor((minutes * 100) / goalMinutes),
     isReached: minutes >= goalMinutes,
   }),
 );

@@ -13,7 +13,7 @@ describe("selectReviewStats", () => {
     expect(selectReviewStats(tables, "2027-01-09")).toMatchObject({
       doneCount: 1,
       totalCount: 4,
-      completionRatio: 0.25,
+      completionPercent: 25,
     });
   });
 
@@ -41,6 +41,6 @@ describe("selectReviewStats", () => {
   });
 
   it("has no rate before a review has come due", () => {
-    expect(selectReviewStats(buildTables(), "2027-01-09").completionRatio).toBeNull();
+    expect(selectReviewStats(buildTables(), "2027-01-09").completionPercent).toBeNull();
   });
 });

@@ -8,8 +8,8 @@ export interface ReviewStats {
   readonly doneCount: number;
   /** The reviews that came due in the last `RECENT_DAY_COUNT` days. */
   readonly totalCount: number;
-  /** From 0 to 1. Null when `totalCount` is 0. */
-  readonly completionRatio: number | null;
+  /** Rounded down. Null when `totalCount` is 0. */
+  readonly completionPercent: number | null;
   readonly dueTomorrowCount: number;
 }
 
@@ -22,14 +22,15 @@ export function selectReviewStats(tables: Tables, today: LocalDate): ReviewStats
 const countReviews = memoize(
   (reviews: readonly Review[], today: LocalDate, timeZone: string): ReviewStats => {
     const tomorrow = addDays(today, 1);
-    const counted = reviews.filter(
+    const countedReviews = reviews.filter(
       (review) => review.task.dueDate <= today && !hadExpiredAtCreation(review, timeZone),
     );
-    const doneCount = counted.filter(({ task }) => task.status === "done").length;
+    const totalCount = countedReviews.length;
+    const doneCount = countedReviews.filter(({ task }) => task.status === "done").length;
     return {
       doneCount,
-      totalCount: counted.length,
-      completionRatio: counted.length === 0 ? null : doneCount / counted.length,
+      totalCount,
+      completionPercent: totalCount === 0 ? null : Math.floor((doneCount * 100) / totalCount),
       dueTomorrowCount: reviews.filter(
         ({ task }) => task.dueDate === tomorrow && task.status === "pending",
       ).length,

@@ -21,11 +21,10 @@ export function TodayCard(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
   const { sessionCount } = useSelector(selectStudyTotals);
-  const { minutes, goalMinutes, remainingMinutes, ratio, isReached } = useSelector(
+  const { minutes, goalMinutes, remainingMinutes, ratio, percent, isReached } = useSelector(
     selectDailyGoalProgress,
     useToday(),
   );
-  const percent = Math.floor((minutes * 100) / goalMinutes);
 
   function getGoalMessage(): string {
     if (minutes === 0) return t("home.goal.notStarted");

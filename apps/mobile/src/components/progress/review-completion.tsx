@@ -14,7 +14,7 @@ import { useToday } from "~/hooks/use-today";
 
 export function ReviewCompletion(): ReactElement {
   const { t } = useTranslation();
-  const { doneCount, totalCount, completionRatio, dueTomorrowCount } = useSelector(
+  const { doneCount, totalCount, completionPercent, dueTomorrowCount } = useSelector(
     selectReviewStats,
     useToday(),
   );
@@ -37,10 +37,10 @@ export function ReviewCompletion(): ReactElement {
               : t("progress.reviews.noneDueTomorrow")
           }
           leading={
-            <ProgressRing progress={completionRatio ?? 0} size={56} strokeWidth={6}>
-              {totalCount > 0 ? (
+            <ProgressRing progress={(completionPercent ?? 0) / 100} size={56} strokeWidth={6}>
+              {completionPercent !== null ? (
                 <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.2}>
-                  {`${Math.floor((doneCount * 100) / totalCount)}%`}
+                  {`${completionPercent}%`}
                 </Text>
               ) : (
                 <Icon icon={Repeat} size={18} color="foregroundSubtle" />
