@@ -27,8 +27,9 @@ export function createDevServices(options: LaunchOptions): Services {
   // On a phone, Expo's runtime sets `location` to the server of the bundle.
   const baseServices = createBaseServices(`http://${window.location.hostname}:${options.apiPort}`);
   const push = createFakePushService(`ios:${baseServices.generateId()}`, options.push);
-  if (options.sessions === undefined)
+  if (options.sessions === undefined) {
     return { ...baseServices, push, tokenStore: createPlainTokenStore() };
+  }
 
   // In memory, seed data has no size limit and leaves the developer's own log untouched.
   const services = {

@@ -13,7 +13,7 @@ const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection 
 /** The segmented control asks for the native animation driver, which only a phone has. */
 const NATIVE_DRIVER_MESSAGE = "Animated: `useNativeDriver` is not supported";
 
-function isAppProblem(message: ConsoleMessage) {
+function isAppErrorOrWarning(message: ConsoleMessage) {
   return (
     ["error", "warning"].includes(message.type()) &&
     !NETWORK_MESSAGE_PATTERN.test(message.text()) &&
@@ -23,11 +23,14 @@ function isAppProblem(message: ConsoleMessage) {
 
 /** Provides a device, and fails the test if its app logs an error or a warning. */
 async function provideDevice(page: Page, provide: (device: Device) => Promise<void>) {
-  const problems: string[] = [];
-  page.on("pageerror", (error) => problems.push(error.message));
-  page.on("console", (message) => isAppProblem(message) && problems.push(message.text()));
+  const loggedMessages: string[] = [];
+  page.on("pageerror", (error) => loggedMessages.push(error.message));
+  page.on(
+    "console",
+    (message) => isAppErrorOrWarning(message) && loggedMessages.push(message.text()),
+  );
   await provide(new Device(page));
-  expect(problems).toEqual([]);
+  expect(loggedMessages).toEqual([]);
 }
 
 export const test = baseTest.extend<{ device: Device; secondDevice: Device }>({

@@ -8,8 +8,8 @@ export function useNow(intervalMs: number): number {
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), intervalMs);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(() => setNow(clock.now()), intervalMs);
+    return () => clearInterval(intervalId);
   }, [clock, intervalMs]);
 
   return now;

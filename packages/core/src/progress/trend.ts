@@ -27,18 +27,18 @@ export interface StudyTrend {
   readonly buckets: readonly TrendBucket[];
   /** The types with minutes in any bucket. */
   readonly materialTypes: readonly MaterialType[];
-  /** Whole minutes for each bucket, without the buckets before the first session. */
+  /** The rounded mean of the buckets, excluding those before the first session. */
   readonly averageMinutes: number;
   /**
-   * Minutes a day against the same number of buckets before: 0.18 is 18% more. Null if those have
-   * no session.
+   * The change in minutes per day from the previous period of as many buckets: 0.18 is 18% more.
+   * Null if that period has no session.
    */
   readonly changeRatio: number | null;
 }
 
 const BUCKET_COUNTS: Record<TrendUnit, number> = { day: 7, week: 8, month: 6 };
 
-/** Days while they cover the whole log, which by weeks would be only one or two bars. */
+/** `day` while the whole log fits in the day buckets, and `week` after that. */
 export function selectDefaultTrendUnit(tables: Tables, today: LocalDate): TrendUnit {
   const firstStudyDate = selectStudyTotals(tables).firstStudyDate ?? today;
   return countDaysBetween(firstStudyDate, today) < BUCKET_COUNTS.day ? "day" : "week";
@@ -123,9 +123,11 @@ function getAverageMinutes(
   { firstStudyDate }: StudyTotals,
   buckets: readonly TrendBucket[],
 ): number {
-  const counted = buckets.filter(({ endDate }) => firstStudyDate && endDate >= firstStudyDate);
-  if (counted.length === 0) return 0;
-  return Math.round(sumBy(counted, (bucket) => bucket.totalMinutes) / counted.length);
+  const countedBuckets = buckets.filter(
+    ({ endDate }) => firstStudyDate && endDate >= firstStudyDate,
+  );
+  if (countedBuckets.length === 0) return 0;
+  return Math.round(sumBy(countedBuckets, (bucket) => bucket.totalMinutes) / countedBuckets.length);
 }
 
 /**

@@ -48,7 +48,7 @@ export function isAvatarOwned(tables: Pick<Tables, "coinEntry">, id: AvatarId): 
   return id === DEFAULT_AVATAR_ID || hasCoinEntry(tables, "purchase", id);
 }
 
-/** The default avatar stands in for one that is not owned, as after a rejected purchase. */
+/** Falls back to the default for an avatar that is not owned, as after a rejected purchase. */
 export function selectEquippedAvatarId(tables: Tables): AvatarId {
   const id = selectProfile(tables).equippedAvatarId;
   return isAvatarId(id) && isAvatarOwned(tables, id) ? id : DEFAULT_AVATAR_ID;

@@ -97,7 +97,7 @@ function buildSeries(records: readonly ScoreRecord[], totals: StudyTotals): Scor
   return { key: getTestKey(test), test, range: getScoreRange(test), points, latest, bestScore };
 }
 
-/** A first attempt is no personal best, because it beats nothing. */
+/** False for the first score of a test, which has no earlier score to exceed. */
 function isPersonalBest(record: ScoreRecord, testRecords: readonly ScoreRecord[]): boolean {
   const earlierRecords = testRecords.filter(({ takenOn }) => takenOn < record.takenOn);
   return earlierRecords.length > 0 && earlierRecords.every(({ score }) => score < record.score);

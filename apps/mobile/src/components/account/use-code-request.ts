@@ -8,7 +8,7 @@ import { useServices } from "~/hooks/use-services";
 /** The server refuses another code for this long. */
 const RESEND_COOLDOWN_MS = 30_000;
 
-/** What the user proves an address for. */
+/** The operation that the emailed code authorizes. */
 export type CodePurpose = "register" | "change" | "restore";
 
 export interface SentCode {

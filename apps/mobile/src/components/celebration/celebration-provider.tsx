@@ -32,10 +32,11 @@ export function CelebrationProvider({ children }: PropsWithChildren): ReactEleme
   function celebrateSave(result: SaveSessionResult): boolean {
     // The save has just changed the store, so `titleIds` is one render behind.
     const { goalCelebratedOn, uncelebratedTitleIds } = store.getState().deviceState;
-    const isNewGoal = result.hasCrossedDailyGoal && goalCelebratedOn !== today;
-    if (!isNewGoal && !result.isFirstSession && uncelebratedTitleIds.length === 0) return false;
+    const shouldCelebrateGoal = result.hasCrossedDailyGoal && goalCelebratedOn !== today;
+    if (!shouldCelebrateGoal && !result.isFirstSession && uncelebratedTitleIds.length === 0)
+      return false;
 
-    if (isNewGoal) updateDeviceState({ goalCelebratedOn: today });
+    if (shouldCelebrateGoal) updateDeviceState({ goalCelebratedOn: today });
     setSaveResult(result);
     return true;
   }

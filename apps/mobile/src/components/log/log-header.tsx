@@ -25,8 +25,9 @@ export function LogHeader({ canSearch, query, onQueryChange }: LogHeaderProps): 
     onQueryChange("");
   }
 
-  if (isSearching)
+  if (isSearching) {
     return <SearchBar query={query} onChange={onQueryChange} onClose={closeSearch} />;
+  }
 
   return (
     <TabHeader title={t("shell.tabs.log")}>

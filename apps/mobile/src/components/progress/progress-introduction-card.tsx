@@ -19,7 +19,7 @@ const COLUMN_LEVELS: readonly HeatmapLevel[] = [1, 2, 3, 4];
 const HEIGHT_PER_LEVEL = 20;
 const COLUMN_WIDTH = 48;
 
-/** Leads Progress until the first session. */
+/** Shown at the top of Progress until the first session is saved. */
 export function ProgressIntroductionCard(): ReactElement {
   const { t } = useTranslation();
 

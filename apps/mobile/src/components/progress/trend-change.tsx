@@ -27,7 +27,7 @@ export function TrendChange({ unit, bucketCount, changeRatio }: TrendChangeProps
   );
 }
 
-/** A decrease has a neutral color, because the app never scolds. */
+/** A decrease has a neutral tone: `danger` is reserved for errors. */
 function ChangeBadge({ percent }: { percent: number }): ReactElement {
   const { t } = useTranslation();
   if (percent === 0) return <Badge label={t("progress.trend.unchanged")} tone="foregroundMuted" />;

@@ -36,8 +36,8 @@ export function PromptProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!nextPrompt || !canOpen) return;
-    const timer = setTimeout(() => setOpenPrompt(nextPrompt), OPEN_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setOpenPrompt(nextPrompt), OPEN_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [nextPrompt, canOpen]);
 
   function closePrompt(): void {

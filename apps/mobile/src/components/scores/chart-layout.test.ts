@@ -126,8 +126,8 @@ describe("for any scores and target", () => {
   function assertEachLabel(isValid) {
     assert(
       property(layouts, ({ scoreLabels, dateLabels, gridlines, targetLine, points }) => {
-        const ruleLabels = [...gridlines, targetLine].map(({ label }) => label);
-        const labels = [...scoreLabels, ...dateLabels, ...ruleLabels];
+        const lineLabels = [...gridlines, targetLine].map(({ label }) => label);
+        const labels = [...scoreLabels, ...dateLabels, ...lineLabels];
         return labels.every((label, index) =>
           isValid(label, { boxes: labels.slice(0, index), polylines: [points] }),
         );

@@ -25,6 +25,8 @@ const AXIS_GAP = 8;
 const DATE_LABEL_GAP = 10;
 const SCORE_LABEL_OFFSET = 16;
 const TARGET_LABEL_OFFSET = 11;
+const MARKER_RADIUS = 4.5;
+const DENSE_MARKER_RADIUS = 1.25;
 /** Above this, markers shrink and only the latest and the highest score get a label. */
 const MAX_SPARSE_POINT_COUNT = 12;
 
@@ -42,7 +44,7 @@ export interface ChartInput {
 }
 
 /** A horizontal line across the plot. */
-interface ChartRule {
+interface ReferenceLine {
   y: number;
   label: Label;
 }
@@ -55,8 +57,8 @@ interface Plot {
 }
 
 export interface ChartLayout extends Plot {
-  gridlines: ChartRule[];
-  targetLine: ChartRule | null;
+  gridlines: ReferenceLine[];
+  targetLine: ReferenceLine | null;
   scoreLabels: Label[];
   dateLabels: Label[];
 }
@@ -78,7 +80,7 @@ export function computeChartLayout(input: ChartInput): ChartLayout {
     x: getX(toDayNumber(takenOn)),
     y: getY(score),
   }));
-  const markerRadius = points.length > MAX_SPARSE_POINT_COUNT ? 1.25 : 4.5;
+  const markerRadius = points.length > MAX_SPARSE_POINT_COUNT ? DENSE_MARKER_RADIUS : MARKER_RADIUS;
   const plot = { minX, maxX: width, points, markerRadius };
   const targetLine = target && placeTargetLine(plot, getY(target.score), target.text);
 
@@ -99,7 +101,7 @@ function getExtent(values: readonly number[]): [number, number] {
   return [Math.min(...values), Math.max(...values)];
 }
 
-function getObstacles(plot: Plot, targetLine: ChartRule | null): Obstacles {
+function getObstacles(plot: Plot, targetLine: ReferenceLine | null): Obstacles {
   const { points, markerRadius, minX, maxX } = plot;
   const markers = points.map(({ x, y }): Box => {
     const size = 2 * markerRadius;
@@ -112,7 +114,7 @@ function getObstacles(plot: Plot, targetLine: ChartRule | null): Obstacles {
 }
 
 /** Tries both sides of the line, at its right end, its left end and its middle. */
-function placeTargetLine(plot: Plot, y: number, text: string): ChartRule {
+function placeTargetLine(plot: Plot, y: number, text: string): ReferenceLine {
   const { minX, maxX } = plot;
   const obstacles = getObstacles(plot, null);
   const clearLabel = [maxX, minX, (minX + maxX) / 2]
@@ -124,7 +126,7 @@ function placeTargetLine(plot: Plot, y: number, text: string): ChartRule {
 
 function placeScoreLabels(
   plot: Plot,
-  targetLine: ChartRule | null,
+  targetLine: ReferenceLine | null,
   formatScore: ChartInput["formatScore"],
 ): Label[] {
   const { points } = plot;
@@ -161,7 +163,7 @@ function placeDateLabels({ points, maxX }: Plot, formatDate: ChartInput["formatD
     );
     if (!hasConflict) labels.push(label);
   }
-  return labels.sort((left, right) => left.left - right.left);
+  return labels.sort((first, second) => first.left - second.left);
 }
 
 /** Returns a label above `anchor`, and one below it unless that would reach the date axis. */

@@ -47,7 +47,7 @@ export function ScoreChart({ series }: { series: ScoreSeries }): ReactElement {
   }
 
   const target = getTarget();
-  const spokenPoints = scores.map(({ takenOn, score }) =>
+  const pointLabels = scores.map(({ takenOn, score }) =>
     t("scores.chart.point", { date: formatFullDate(takenOn), score: formatScore(score) }),
   );
 
@@ -57,7 +57,7 @@ export function ScoreChart({ series }: { series: ScoreSeries }): ReactElement {
       role="img"
       aria-label={t("scores.chart.label", {
         test: scoreFormatters.formatTestName(test),
-        points: (target ? [...spokenPoints, target.text] : spokenPoints).join("; "),
+        points: (target ? [...pointLabels, target.text] : pointLabels).join("; "),
       })}
       style={{ height: CHART_HEIGHT }}
       onLayout={handleLayout}

@@ -42,7 +42,7 @@ export function BackupStatusRow(): ReactElement {
   const now = useNow(REFRESH_INTERVAL_MS);
   const lastSyncedAt = useStoreState((state) => state.account.lastSyncedAt);
   const pendingCount = useStoreState(selectPendingChangeCount);
-  // A missing connection is no failure: the offline banner explains it.
+  // `OfflineBanner` already reports the `offline` error.
   const isFailing = useSyncStatus(({ error }) => error !== null && error.code !== "offline");
 
   function getStatus(): keyof typeof STATUS_APPEARANCE {

@@ -6,9 +6,9 @@ import {
   useCallback,
   useSyncExternalStore,
 } from "react";
-import { AppState } from "react-native";
 
 import { useSelector } from "~/hooks/use-client";
+import { subscribeToAppState } from "~/hooks/use-is-foreground";
 import { useServices } from "~/hooks/use-services";
 import { TodayContext } from "~/hooks/use-today";
 
@@ -18,21 +18,21 @@ export function TodayProvider({ children }: PropsWithChildren): ReactElement {
 
   const subscribeToDate = useCallback(
     (onChange: () => void) => {
-      let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+      let midnightTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
       function refreshDate(): void {
         const now = clock.now();
-        clearTimeout(midnightTimer);
-        midnightTimer = setTimeout(refreshDate, getNextMidnight(now, timeZone) - now);
+        clearTimeout(midnightTimeoutId);
+        midnightTimeoutId = setTimeout(refreshDate, getNextMidnight(now, timeZone) - now);
         onChange();
       }
 
       refreshDate();
       // Timers do not run while the app is suspended.
-      const subscription = AppState.addEventListener("change", refreshDate);
+      const unsubscribe = subscribeToAppState(refreshDate);
       return () => {
-        clearTimeout(midnightTimer);
-        subscription.remove();
+        clearTimeout(midnightTimeoutId);
+        unsubscribe();
       };
     },
     [clock, timeZone],

@@ -39,7 +39,7 @@ export function ActiveTimerCard(): ReactElement | null {
       >
         <IconTile icon={Timer} tone={isRunning ? "accent" : "foregroundMuted"} />
         <View className="flex-1">
-          <TickingDigits timer={timer} />
+          <LiveElapsedTime timer={timer} />
           <Text variant="secondary" color="foregroundMuted" numberOfLines={1}>
             {material ? `${status} · ${material.name}` : status}
           </Text>
@@ -54,6 +54,7 @@ export function ActiveTimerCard(): ReactElement | null {
   );
 }
 
-function TickingDigits({ timer }: { timer: TimerState }): ReactElement {
+/** A separate component, so that a tick does not render the whole card. */
+function LiveElapsedTime({ timer }: { timer: TimerState }): ReactElement {
   return <ElapsedTime elapsedMs={useElapsedMs(timer)} variant="heading" />;
 }

@@ -22,16 +22,16 @@ export function useElapsedMs(timer: TimerState | null): number {
   useFocusEffect(
     useCallback(() => {
       if (!timer || !isTimerRunning(timer) || !isForeground) return;
-      let timeout: ReturnType<typeof setTimeout>;
+      let timeoutId: ReturnType<typeof setTimeout>;
 
       const handleTick = (): void => {
         const tickTime = clock.now();
         setNow(tickTime);
-        timeout = setTimeout(handleTick, getNextTickDelayMs(timer, tickTime));
+        timeoutId = setTimeout(handleTick, getNextTickDelayMs(timer, tickTime));
       };
 
       handleTick();
-      return () => clearTimeout(timeout);
+      return () => clearTimeout(timeoutId);
     }, [clock, isForeground, timer]),
   );
 

@@ -25,11 +25,11 @@ export function FilterBar<Value extends string | null>(
   );
 
   if (options.length <= MAX_SEGMENT_COUNT && doLabelsFit) return <SegmentedControl {...props} />;
-  return <FilterChips {...props} />;
+  return <ScrollingFilterBar {...props} />;
 }
 
 /** Keeps the selected chip in view, also when the selection comes from outside. */
-function FilterChips<Value extends string | null>({
+function ScrollingFilterBar<Value extends string | null>({
   options,
   value,
   onChange,

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
@@ -63,7 +64,7 @@ export function ListRow({
       {pressableProps.onPress ? (
         <Pressable
           role="button"
-          className={`${CONTENT_CLASS_NAME} active:opacity-60`}
+          className={clsx(CONTENT_CLASS_NAME, "active:opacity-60")}
           {...pressableProps}
         >
           {content}

@@ -8,7 +8,7 @@ import { Sheet, useSheet } from "./sheet";
 
 interface OptionSheetProps<Value extends string> {
   title: string;
-  options: readonly { value: Value; label: string; description?: string; leading?: ReactNode }[];
+  options: readonly { value: Value; label: string; leading?: ReactNode }[];
   value: Value | null;
   onChange: (value: Value) => void;
   onDismiss: () => void;
@@ -34,7 +34,6 @@ export function OptionSheet<Value extends string>({
             aria-checked={option.value === value}
             title={option.label}
             titleWeight="medium"
-            subtitle={option.description}
             leading={option.leading}
             trailing={option.value === value && <Icon icon={Check} color="accent" />}
             onPress={() => {

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -13,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className={`flex-row items-center justify-between gap-3 ${action ? "" : "py-2.5"}`}>
+    <View className={clsx("flex-row items-center justify-between gap-3", !action && "py-2.5")}>
       <Text role="heading" variant="label" color="foregroundSubtle" className="shrink">
         {title}
       </Text>
