@@ -5,10 +5,10 @@ import { View } from "react-native";
 
 import { MATERIAL_APPEARANCE } from "~/components/materials/material-appearance";
 import { Card } from "~/components/ui/card";
+import { ExpandButton } from "~/components/ui/expand-button";
 import { Icon } from "~/components/ui/icon";
 import { ProgressBar } from "~/components/ui/progress-bar";
 import { Section } from "~/components/ui/section";
-import { ShowAllButton } from "~/components/ui/show-all-button";
 import { Text } from "~/components/ui/text";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
@@ -32,7 +32,10 @@ export function MaterialTotals(): ReactElement {
         ))}
         {visibleSummaries.length < summaries.length && (
           <View className="-my-2.5">
-            <ShowAllButton rowCount={summaries.length} onPress={() => setIsExpanded(true)} />
+            <ExpandButton
+              label={t("common.showAll", { rowCount: summaries.length })}
+              onPress={() => setIsExpanded(true)}
+            />
           </View>
         )}
       </Card>

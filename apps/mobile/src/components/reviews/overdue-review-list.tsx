@@ -1,9 +1,9 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "~/components/ui/button";
+import { ExpandButton } from "~/components/ui/expand-button";
 import { Section } from "~/components/ui/section";
 
 import { ReviewList, type ReviewListProps } from "./review-list";
@@ -32,11 +32,8 @@ export function OverdueReviewList({ reviews, controls }: ReviewListProps): React
     >
       <ReviewList reviews={reviews.slice(0, visibleCount)} controls={controls} />
       {hiddenCount > 0 && (
-        <Button
+        <ExpandButton
           label={t("reviews.showMore", { hiddenCount })}
-          icon={ChevronDown}
-          variant="ghost"
-          shape="pill"
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

@@ -10,9 +10,9 @@ import { useTranslation } from "react-i18next";
 
 import { AddSessionButton } from "~/components/sessions/add-session-button";
 import { EmptyState } from "~/components/ui/empty-state";
+import { ExpandButton } from "~/components/ui/expand-button";
 import { ListCard } from "~/components/ui/list-card";
 import { Section } from "~/components/ui/section";
-import { ShowAllButton } from "~/components/ui/show-all-button";
 import { useInitialStoreState, useSelector } from "~/hooks/use-client";
 
 import { EarnedTitleRow } from "./earned-title-row";
@@ -68,7 +68,10 @@ function EarnedTitleSection({ titles }: { titles: readonly EarnedTitle[] }): Rea
           <EarnedTitleRow key={id} titleId={id} />
         ))}
         {visibleTitles.length < titles.length && (
-          <ShowAllButton rowCount={titles.length} onPress={() => setIsExpanded(true)} />
+          <ExpandButton
+            label={t("common.showAll", { rowCount: titles.length })}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </ListCard>
     </Section>
