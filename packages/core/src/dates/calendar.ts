@@ -7,7 +7,7 @@ export type YearMonth = string;
 /** 0 is Sunday and 6 is Saturday. */
 export type Weekday = number;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export function getWeekday(date: LocalDate): Weekday {
   return toUtcDate(date).getUTCDay();

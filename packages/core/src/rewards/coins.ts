@@ -4,7 +4,7 @@ import type { CoinEntry, CoinReason, Partition, Table, Tables } from "../records
 
 export const SESSION_COINS = 10;
 export const REVIEW_COINS = 5;
-export const MAX_REWARDED_SESSIONS_PER_DAY = 5;
+const MAX_REWARDED_SESSIONS_PER_DAY = 5;
 
 /** The id is derived, so the same reward or purchase on two devices is one entry. */
 export function getCoinEntryId(reason: CoinReason, refId: string): string {

@@ -10,7 +10,7 @@ export type TitleMetric =
   | "studyGapCount";
 
 /** A title unlocks once its metric reaches the threshold. */
-export interface UnlockRule {
+interface UnlockRule {
   readonly metric: TitleMetric;
   readonly threshold: number;
 }

@@ -8,7 +8,7 @@ const SHORT_STEPS = [10, 20, 30, 60, 120, 180, 240];
 /** Longer steps are multiples of this one. */
 const LONG_STEP = 5 * MINUTES_PER_HOUR;
 
-export interface BarSegment {
+interface BarSegment {
   type: MaterialType;
   startMinutes: number;
   endMinutes: number;
