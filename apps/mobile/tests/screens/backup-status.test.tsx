@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildLog } from "../support/build-log";
 import { advanceTime, pressButton, pressControl } from "../support/interactions";
-import { createFakeServices, renderApp } from "../support/render-app";
+import { createFakeServices, createRejectingServices, renderApp } from "../support/render-app";
 
 test("says that the log cannot move to a new phone without an email", async () => {
   await renderApp({ url: "/settings" });
@@ -68,9 +68,7 @@ describe("when the server refuses every sync", () => {
 });
 
 test("a record that is not backed up opens in its form", async () => {
-  const services = createFakeServices();
-  services.fakeApi.server.getRejectionCode = ({ entity }) =>
-    entity === "studySession" ? "invalid" : null;
+  const services = createRejectingServices("studySession");
   await renderApp({ url: "/settings", services, tables: buildLog([{ minutes: 25 }]) });
 
   await pressButton(/^1 record not backed up/);

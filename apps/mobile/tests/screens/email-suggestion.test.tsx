@@ -1,9 +1,9 @@
 import { addDays } from "@fukuro/core/dates";
 import { screen } from "@testing-library/react-native";
 
-import { EMAIL } from "../support/accounts";
+import { linkEmailOnServer } from "../support/accounts";
 import { buildLog } from "../support/build-log";
-import { pressButton, resumeApp } from "../support/interactions";
+import { pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const TITLE = "Your log is worth keeping";
@@ -40,12 +40,11 @@ test("a dismissed suggestion does not return at the next launch", async () => {
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
-test("the suggestion goes when the account has an email", async () => {
+test("the suggestion is hidden once the account has an email", async () => {
   const { fakeApi } = await renderHome(7);
   expect(screen.getByText(TITLE)).toBeVisible();
 
-  fakeApi.server.accounts[0].email = EMAIL;
-  await resumeApp();
+  await linkEmailOnServer(fakeApi);
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });

@@ -8,7 +8,7 @@ import { renderApp } from "../support/render-app";
 
 const PAST_EXAM = { testType: "IELTS", targetScore: 7, examDate: "2027-01-03" } as const;
 
-async function openWithTarget(url: string, target: Partial<ExamTarget> | null) {
+async function renderWithTarget(url: string, target: Partial<ExamTarget> | null) {
   const tables = buildTables({
     profile: [buildProfile({ examTarget: target && buildExamTarget(target) })],
     scoreRecord: [
@@ -27,7 +27,7 @@ describe("the card", () => {
     ["2027-01-09", "Your exam is today"],
     ["2027-01-08", "How was the exam?"],
   ])("of an exam on %s reads %p", async (examDate, expectedTitle) => {
-    await openWithTarget("/", { examDate });
+    await renderWithTarget("/", { examDate });
 
     expect(screen.getByRole("button", { name: expectedTitle })).toBeVisible();
   });
@@ -37,13 +37,13 @@ describe("the card", () => {
     [{ targetScore: 700 }, "Mar 14 · Target reached"],
     [{ testType: "IELTS", targetScore: 7 }, "Mar 14 · IELTS"],
   ])("of %j reads %p under a TOEIC score of 715", async (target, expectedDetail) => {
-    await openWithTarget("/scores", target);
+    await renderWithTarget("/scores", target);
 
     expect(screen.getByText(expectedDetail)).toBeVisible();
   });
 
   test("states the target on Home while its test has no score", async () => {
-    await openWithTarget("/", { testType: "IELTS", targetScore: 7 });
+    await renderWithTarget("/", { testType: "IELTS", targetScore: 7 });
 
     expect(screen.getByText("Mar 14 · Target 7.0")).toBeVisible();
   });
@@ -51,13 +51,13 @@ describe("the card", () => {
 
 describe("the graph", () => {
   test("includes the target of its own test", async () => {
-    await openWithTarget("/scores", { targetScore: 800 });
+    await renderWithTarget("/scores", { targetScore: 800 });
 
     expect(screen.getByRole("img")).toHaveAccessibleName(/715; Target 800$/);
   });
 
   test("omits the target of another test", async () => {
-    await openWithTarget("/scores", { testType: "IELTS", targetScore: 7 });
+    await renderWithTarget("/scores", { testType: "IELTS", targetScore: 7 });
 
     expect(screen.getByRole("img")).toHaveAccessibleName(/715$/);
   });
@@ -65,7 +65,7 @@ describe("the graph", () => {
 
 describe("the form", () => {
   test("needs a date", async () => {
-    await openWithTarget("/exam-target", null);
+    await renderWithTarget("/exam-target", null);
     await typeText("Target score", "800");
 
     await pressButton("Save");
@@ -74,7 +74,7 @@ describe("the form", () => {
   });
 
   test("disables past days", async () => {
-    await openWithTarget("/exam-target", null);
+    await renderWithTarget("/exam-target", null);
 
     await pressButton("Exam date: Pick a date");
 
@@ -94,7 +94,7 @@ describe("the form", () => {
   });
 
   test("refuses a target outside the test's range", async () => {
-    await openWithTarget("/exam-target", {});
+    await renderWithTarget("/exam-target", {});
     await typeText("Target score", "995");
 
     await pressButton("Save");
@@ -105,7 +105,7 @@ describe("the form", () => {
   });
 
   test("changes the target", async () => {
-    const { getStoredTarget } = await openWithTarget("/exam-target", { targetScore: 800 });
+    const { getStoredTarget } = await renderWithTarget("/exam-target", { targetScore: 800 });
     await typeText("Target score", "860");
 
     await pressButton("Save");
@@ -114,7 +114,7 @@ describe("the form", () => {
   });
 
   test("removes the target", async () => {
-    const { getStoredTarget } = await openWithTarget("/exam-target", {});
+    const { getStoredTarget } = await renderWithTarget("/exam-target", {});
 
     await pressButton("Remove exam target");
 
@@ -124,7 +124,7 @@ describe("the form", () => {
 
 describe("after the exam", () => {
   test("the card opens the score form with the exam's test and date", async () => {
-    await openWithTarget("/", PAST_EXAM);
+    await renderWithTarget("/", PAST_EXAM);
 
     await pressButton("Record your IELTS score");
 
@@ -133,7 +133,7 @@ describe("after the exam", () => {
   });
 
   test("a score recorded from Home opens Scores", async () => {
-    await openWithTarget("/", PAST_EXAM);
+    await renderWithTarget("/", PAST_EXAM);
     await pressButton("Record your IELTS score");
     await typeText("Score", "6.5");
 
@@ -143,7 +143,7 @@ describe("after the exam", () => {
   });
 
   test("Dismiss removes the card", async () => {
-    await openWithTarget("/", PAST_EXAM);
+    await renderWithTarget("/", PAST_EXAM);
 
     await pressButton("Dismiss exam");
 
@@ -151,7 +151,7 @@ describe("after the exam", () => {
   });
 
   test("Undo restores a dismissed card", async () => {
-    await openWithTarget("/", PAST_EXAM);
+    await renderWithTarget("/", PAST_EXAM);
     await pressButton("Dismiss exam");
 
     await pressButton("Undo");

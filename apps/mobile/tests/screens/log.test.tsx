@@ -4,10 +4,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildLog } from "../support/build-log";
 import { advanceTime, pressButton, pressControl, typeText } from "../support/interactions";
-import { createFakeServices, renderApp } from "../support/render-app";
+import { createFakeServices, createRejectingServices, renderApp } from "../support/render-app";
 
 // The name is too long for a segment, so the filter shows chips.
-const app = buildMaterial({
+const longNameMaterial = buildMaterial({
   id: "app",
   name: "Shadowing with announcements and news",
   type: "app",
@@ -16,9 +16,9 @@ const tables = buildLog(
   [
     { studyDate: "2027-01-05", minutes: 80, note: "Office verbs" },
     { minutes: 30, note: "Travel nouns" },
-    { material: { id: app.id }, minutes: 15, note: "Airport verbs" },
+    { material: { id: longNameMaterial.id }, minutes: 15, note: "Airport verbs" },
   ],
-  [buildMaterial(), app],
+  [buildMaterial(), longNameMaterial],
 );
 
 async function renderLog() {
@@ -60,9 +60,7 @@ test("a tap opens the session for editing", async () => {
 });
 
 test("a session that the server rejected is marked", async () => {
-  const services = createFakeServices();
-  services.fakeApi.server.getRejectionCode = ({ entity }) =>
-    entity === "studySession" ? "invalid" : null;
+  const services = createRejectingServices("studySession");
 
   await renderApp({ url: "/log", tables: buildLog([{}]), services });
 
@@ -114,7 +112,7 @@ describe("the material filter", () => {
   });
 
   test("preselects its material for a new session", async () => {
-    await pressControl("radio", app.name);
+    await pressControl("radio", longNameMaterial.name);
 
     await pressButton("Add study");
 
@@ -122,7 +120,7 @@ describe("the material filter", () => {
   });
 
   test("resets when its material's last session is deleted", async () => {
-    await pressControl("radio", app.name);
+    await pressControl("radio", longNameMaterial.name);
     await swipeRow("Airport verbs");
 
     await pressButton("Delete");

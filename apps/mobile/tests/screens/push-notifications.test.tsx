@@ -4,15 +4,17 @@ import { createFakePushService } from "../../../../dev/fakes/fake-push-service";
 import { advanceTime, pressButton, resumeApp } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
+const TOKEN_UPLOAD_DELAY_MS = 10;
+
 async function renderDeniedSettings() {
   const push = createFakePushService("ios:token", "denied");
   const app = await renderApp({ url: "/settings", services: { ...createFakeServices(), push } });
-  await advanceTime(10);
+  await advanceTime(TOKEN_UPLOAD_DELAY_MS);
   return app;
 }
 
-async function getServerToken({ fakeApi }) {
-  await advanceTime(10);
+async function waitForServerToken({ fakeApi }) {
+  await advanceTime(TOKEN_UPLOAD_DELAY_MS);
   return fakeApi.server.accounts[0].pushToken;
 }
 
@@ -20,7 +22,7 @@ test("the first launch asks for permission and sends the token", async () => {
   const app = await renderApp();
 
   expect(app.push.getDialogCount()).toBe(1);
-  expect(await getServerToken(app)).toBe("ios:token");
+  expect(await waitForServerToken(app)).toBe("ios:token");
 });
 
 test("a dialog that the previous launch left unanswered is shown again", async () => {
@@ -31,11 +33,11 @@ test("a dialog that the previous launch left unanswered is shown again", async (
 
 test("a rotated token reaches the server", async () => {
   const app = await renderApp();
-  await advanceTime(10);
+  await advanceTime(TOKEN_UPLOAD_DELAY_MS);
 
   app.push.rotateToken("ios:rotated");
 
-  expect(await getServerToken(app)).toBe("ios:rotated");
+  expect(await waitForServerToken(app)).toBe("ios:rotated");
 });
 
 test("a token error is retried", async () => {
@@ -45,28 +47,28 @@ test("a token error is retried", async () => {
   await renderApp({ services });
   await advanceTime(2000);
 
-  expect(await getServerToken(services)).toBe("ios:token");
+  expect(await waitForServerToken(services)).toBe("ios:token");
 });
 
 test("a token error does not withdraw the server's token", async () => {
   const app = await renderApp();
-  await advanceTime(10);
+  await advanceTime(TOKEN_UPLOAD_DELAY_MS);
   jest.spyOn(app.push, "register").mockRejectedValue(new Error("SERVICE_NOT_AVAILABLE"));
 
   await resumeApp();
   await advanceTime(60_000);
 
-  expect(await getServerToken(app)).toBe("ios:token");
+  expect(await waitForServerToken(app)).toBe("ios:token");
 });
 
 test("revoking the permission withdraws the token on return", async () => {
   const app = await renderApp();
-  await advanceTime(10);
+  await advanceTime(TOKEN_UPLOAD_DELAY_MS);
   app.push.setPermission("denied");
 
   await resumeApp();
 
-  expect(await getServerToken(app)).toBeNull();
+  expect(await waitForServerToken(app)).toBeNull();
 });
 
 describe("after a denial", () => {
@@ -89,7 +91,7 @@ describe("after a denial", () => {
 
     app.push.rotateToken("ios:rotated");
 
-    expect(await getServerToken(app)).toBeNull();
+    expect(await waitForServerToken(app)).toBeNull();
   });
 
   test("Open settings opens the device's settings", async () => {
@@ -107,7 +109,7 @@ describe("after a denial", () => {
 
     await resumeApp();
 
-    expect(await getServerToken(app)).toBe("ios:token");
+    expect(await waitForServerToken(app)).toBe("ios:token");
     expect(screen.getByRole("switch", { name: "Push" })).toBeChecked();
   });
 });

@@ -1,8 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { EMAIL, encodeTables, enterCode, requestCode } from "../support/accounts";
+import {
+  EMAIL,
+  encodeTables,
+  enterCode,
+  linkEmailOnServer,
+  requestCode,
+} from "../support/accounts";
 import { buildLog } from "../support/build-log";
-import { advanceTime, pressButton, resumeApp } from "../support/interactions";
+import { advanceTime, pressButton } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 function renderEmailStep() {
@@ -143,18 +149,6 @@ describe("the code step", () => {
     expect(screen.getByText("Resend code in 1 s")).toBeVisible();
   });
 
-  test("resends after 30 seconds, and starts over with an empty field", async () => {
-    const { fakeApi } = await renderCodeStep();
-    await enterCode("999999");
-    await advanceTime(30_000);
-
-    await pressButton("Resend code");
-
-    expect(fakeApi.server.codes).toHaveLength(2);
-    expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
-    expect(screen.getByText("Resend code in 30 s")).toBeVisible();
-  });
-
   test("returning with the same address reuses the code that was just sent", async () => {
     const { fakeApi } = await renderCodeStep();
     await pressButton("Use another address");
@@ -163,6 +157,34 @@ describe("the code step", () => {
 
     expect(screen.getByText("Check your email")).toBeVisible();
     expect(fakeApi.server.codes).toHaveLength(1);
+  });
+});
+
+describe("Resend code", () => {
+  async function resendAfterWrongCode() {
+    const app = await renderCodeStep();
+    await enterCode("999999");
+    await advanceTime(30_000);
+    await pressButton("Resend code");
+    return app;
+  }
+
+  test("requests another code", async () => {
+    const { fakeApi } = await resendAfterWrongCode();
+
+    expect(fakeApi.server.codes).toHaveLength(2);
+  });
+
+  test("empties the field", async () => {
+    await resendAfterWrongCode();
+
+    expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+  });
+
+  test("restarts the countdown", async () => {
+    await resendAfterWrongCode();
+
+    expect(screen.getByText("Resend code in 30 s")).toBeVisible();
   });
 });
 
@@ -184,8 +206,7 @@ test("an address that has another account restores it with the same code", async
 describe("changing the address", () => {
   async function requestChange() {
     const app = await renderApp({ url: "/settings" });
-    app.fakeApi.server.accounts[0].email = EMAIL;
-    await resumeApp();
+    await linkEmailOnServer(app.fakeApi);
     await pressButton(/^Change email/);
     await requestCode("new@example.com");
     return app;

@@ -5,7 +5,7 @@ import { screen } from "@testing-library/react-native";
 import { advanceTime, pressButton, pressControl, typeText } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
-async function openForm(buttonName: string, scores: Partial<ScoreRecord>[] = []) {
+async function renderScoreForm(buttonName: string, scores: Partial<ScoreRecord>[] = []) {
   const tables = buildTables({ scoreRecord: scores.map(buildScore) });
   const { getStoredState } = await renderApp({ url: "/scores", tables });
   await pressButton(buttonName);
@@ -25,7 +25,7 @@ describe("validation", () => {
     ["IELTS", "6.3", "0 to 9, in steps of 0.5"],
     ["TOEFL iBT", "80", "1 to 6, in steps of 0.5"],
   ])("%s %p stays as typed, above the accepted values", async (testName, score, expectedValues) => {
-    await openForm("Add score");
+    await renderScoreForm("Add score");
     await enterScore(testName, score);
 
     await pressButton("Save");
@@ -35,7 +35,7 @@ describe("validation", () => {
   });
 
   test("a scale that accepts the score clears its message", async () => {
-    await openForm("Add score");
+    await renderScoreForm("Add score");
     await enterScore("TOEFL iBT", "80");
     await pressButton("Save");
 
@@ -45,7 +45,7 @@ describe("validation", () => {
   });
 
   test("a custom test needs a name", async () => {
-    await openForm("Add score");
+    await renderScoreForm("Add score");
     await enterScore("Other", "58");
 
     await pressButton("Save");
@@ -58,7 +58,7 @@ describe("validation", () => {
     ["EIKEN", "1,980", 1980],
     ["TOEIC L&R", "７１５", 715],
   ])("%s %p is saved as %p", async (testType, typedScore, expectedScore) => {
-    const { listScores } = await openForm("Add score");
+    const { listScores } = await renderScoreForm("Add score");
     await enterScore(testType, typedScore);
 
     await pressButton("Save");
@@ -69,7 +69,7 @@ describe("validation", () => {
 
 describe("adding", () => {
   test("a test with half points gets the decimal keypad", async () => {
-    await openForm("Add score");
+    await renderScoreForm("Add score");
 
     await pressControl("radio", "IELTS");
 
@@ -77,7 +77,7 @@ describe("adding", () => {
   });
 
   test("an earlier custom test fills the name on a tap", async () => {
-    await openForm("Add score", [
+    await renderScoreForm("Add score", [
       {},
       { testType: "other", customName: "Versant", takenOn: "2026-01-01" },
     ]);
@@ -89,7 +89,7 @@ describe("adding", () => {
   });
 
   test("Scores shows the saved score's test, though another was taken later", async () => {
-    await openForm("Add score", [{ takenOn: "2027-01-09" }]);
+    await renderScoreForm("Add score", [{ takenOn: "2027-01-09" }]);
     await enterScore("IELTS", "7");
     await pressControl("radio", "Yesterday");
 
@@ -101,7 +101,7 @@ describe("adding", () => {
   test.each(["Q&A #1/2?", "100% mock", "英検 模試"])(
     "Scores shows a saved custom test named %p",
     async (name) => {
-      await openForm("Add score", [{ takenOn: "2027-01-09" }]);
+      await renderScoreForm("Add score", [{ takenOn: "2027-01-09" }]);
       await enterScore("Other", "58");
       await typeText("Test name", name);
       await pressControl("radio", "Yesterday");
@@ -131,7 +131,9 @@ describe("adding", () => {
 
 describe("editing", () => {
   test("replaces the score", async () => {
-    const { listScores } = await openForm("Mar 15, 2026", [{ score: 550, takenOn: "2026-03-15" }]);
+    const { listScores } = await renderScoreForm("Mar 15, 2026", [
+      { score: 550, takenOn: "2026-03-15" },
+    ]);
     await typeText("Score", "555");
 
     await pressButton("Save");
@@ -140,7 +142,7 @@ describe("editing", () => {
   });
 
   test("saves a score that a flight has left dated tomorrow", async () => {
-    const { listScores } = await openForm("Jan 10, 2027", [{ takenOn: "2027-01-10" }]);
+    const { listScores } = await renderScoreForm("Jan 10, 2027", [{ takenOn: "2027-01-10" }]);
     await typeText("Note", "Edited in Vancouver");
 
     await pressButton("Save");
@@ -149,7 +151,7 @@ describe("editing", () => {
   });
 
   test("Delete removes the score", async () => {
-    const { listScores } = await openForm("Mar 15, 2026", [{ takenOn: "2026-03-15" }]);
+    const { listScores } = await renderScoreForm("Mar 15, 2026", [{ takenOn: "2026-03-15" }]);
     await pressButton("Delete score");
 
     await pressButton("Delete");
@@ -158,7 +160,7 @@ describe("editing", () => {
   });
 
   test("Scores stays on a test whose latest score is deleted", async () => {
-    await openForm("Dec 6, 2026", [
+    await renderScoreForm("Dec 6, 2026", [
       { takenOn: "2026-03-15" },
       { takenOn: "2026-06-01", testType: "EIKEN" },
       { takenOn: "2026-12-06" },

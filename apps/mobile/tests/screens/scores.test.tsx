@@ -10,12 +10,12 @@ import {
 import { screen } from "@testing-library/react-native";
 
 import { selectSegment } from "../support/interactions";
-import { createFakeServices, renderApp } from "../support/render-app";
+import { createRejectingServices, renderApp } from "../support/render-app";
 
 const MARCH_SCORE = { score: 550, takenOn: "2026-03-15" };
 const JUNE_SCORE = { score: 620, takenOn: "2026-06-21" };
 
-function openScores(scores: Partial<ScoreRecord>[], sessions: Partial<StudySession>[] = []) {
+function renderScores(scores: Partial<ScoreRecord>[], sessions: Partial<StudySession>[] = []) {
   const tables = buildTables({
     scoreRecord: scores.map(buildScore),
     material: [buildMaterial()],
@@ -29,20 +29,20 @@ function getRow(date: string) {
 }
 
 describe("the graph", () => {
-  test("gives way to a prompt without a score", async () => {
-    await openScores([]);
+  test("is replaced by a prompt without a score", async () => {
+    await renderScores([]);
 
     expect(screen.getByRole("button", { name: "Add your first score" })).toBeVisible();
   });
 
   test("needs a second score", async () => {
-    await openScores([MARCH_SCORE]);
+    await renderScores([MARCH_SCORE]);
 
     expect(screen.getByText("Add another score to see a trend.")).toBeVisible();
   });
 
   test("speaks its points in date order, with the ampersand unescaped", async () => {
-    await openScores([JUNE_SCORE, MARCH_SCORE]);
+    await renderScores([JUNE_SCORE, MARCH_SCORE]);
 
     expect(screen.getByRole("img")).toHaveAccessibleName(
       "Graph of TOEIC L&R scores. Mar 15, 2026: 550; Jun 21, 2026: 620",
@@ -50,17 +50,13 @@ describe("the graph", () => {
   });
 
   test("has the approximate CEFR level of the latest score above it", async () => {
-    await openScores([MARCH_SCORE, { score: 785 }]);
+    await renderScores([MARCH_SCORE, { score: 785 }]);
 
     expect(screen.getByText("Approx. CEFR B2")).toBeVisible();
   });
 
   test("follows the test filter", async () => {
-    await openScores([
-      MARCH_SCORE,
-      JUNE_SCORE,
-      { testType: "IELTS", score: 6 },
-    ]);
+    await renderScores([MARCH_SCORE, JUNE_SCORE, { testType: "IELTS", score: 6 }]);
 
     await selectSegment("TOEIC L&R");
 
@@ -74,7 +70,7 @@ describe("a history row", () => {
     [550, /±0$/],
     [535, /−15$/],
   ])("of %i after 550 shows the change", async (score, expectedChange) => {
-    await openScores([MARCH_SCORE, { ...JUNE_SCORE, score }]);
+    await renderScores([MARCH_SCORE, { ...JUNE_SCORE, score }]);
 
     expect(getRow("Jun 21, 2026")).toHaveTextContent(expectedChange);
   });
@@ -85,27 +81,25 @@ describe("a history row", () => {
   ])("shows sessions of %j minutes as %s studied", async (sessionMinutes, expectedDuration) => {
     const sessions = sessionMinutes.map((minutes) => ({ studyDate: "2026-04-01", minutes }));
 
-    await openScores([MARCH_SCORE, JUNE_SCORE], [{ studyDate: "2026-03-01" }, ...sessions]);
+    await renderScores([MARCH_SCORE, JUNE_SCORE], [{ studyDate: "2026-03-01" }, ...sessions]);
 
     expect(screen.getByText(`${expectedDuration} studied since last test`)).toBeVisible();
   });
 
   test("shows the note", async () => {
-    await openScores([{ ...MARCH_SCORE, note: "Ran out of time" }]);
+    await renderScores([{ ...MARCH_SCORE, note: "Ran out of time" }]);
 
     expect(getRow("Mar 15, 2026")).toHaveTextContent(/Ran out of time/);
   });
 
   test("shows a whole band score with one decimal", async () => {
-    await openScores([{ ...MARCH_SCORE, testType: "IELTS", score: 7 }]);
+    await renderScores([{ ...MARCH_SCORE, testType: "IELTS", score: 7 }]);
 
     expect(getRow("Mar 15, 2026")).toHaveTextContent(/^7\.0/);
   });
 
   test("marks a score that the server rejected", async () => {
-    const services = createFakeServices();
-    services.fakeApi.server.getRejectionCode = ({ entity }) =>
-      entity === "scoreRecord" ? "invalid" : null;
+    const services = createRejectingServices("scoreRecord");
 
     await renderApp({
       url: "/scores",

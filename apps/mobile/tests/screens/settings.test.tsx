@@ -1,8 +1,8 @@
 import { selectPreferences } from "@fukuro/core/settings";
 import { screen } from "@testing-library/react-native";
 
-import { EMAIL } from "../support/accounts";
-import { pressButton, pressControl, resumeApp } from "../support/interactions";
+import { linkEmailOnServer } from "../support/accounts";
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 async function renderSettings() {
@@ -58,8 +58,7 @@ test("the email switch is disabled without a verified address", async () => {
 
 test("the email switch turns email reminders on for a verified address", async () => {
   const { fakeApi, getPreferences } = await renderSettings();
-  fakeApi.server.accounts[0].email = EMAIL;
-  await resumeApp();
+  await linkEmailOnServer(fakeApi);
 
   await pressControl("switch", "Email");
 

@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import { createApiClient } from "@fukuro/core/api";
-import type { DeviceLocale, Tables } from "@fukuro/core/records";
+import type { DeviceLocale, EntityName, Tables } from "@fukuro/core/records";
 import { type DeviceState, openStore } from "@fukuro/core/store";
 import { generateTestId, TODAY } from "@fukuro/core/tests";
 import { renderRouter } from "expo-router/testing-library";
@@ -38,6 +38,14 @@ export function createFakeServices() {
     getDeviceDefaults: () => ({ ...deviceLocale }),
     getFirstWeekday: () => 1,
   };
+}
+
+/** Fake services whose server rejects every change to `rejectedEntity`. */
+export function createRejectingServices(rejectedEntity: EntityName) {
+  const services = createFakeServices();
+  services.fakeApi.server.getRejectionCode = ({ entity }) =>
+    entity === rejectedEntity ? "invalid" : null;
+  return services;
 }
 
 interface RenderOptions {

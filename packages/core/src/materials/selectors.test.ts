@@ -40,7 +40,7 @@ describe("selectMaterialSummaries", () => {
   });
 });
 
-describe("the materials on offer", () => {
+describe("the selectable materials", () => {
   const tables = buildTables({
     material: [
       buildMaterial({ id: "unused" }),

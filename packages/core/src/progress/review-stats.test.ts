@@ -40,6 +40,12 @@ describe("selectReviewStats", () => {
     expect(selectReviewStats(tables, "2027-01-09").dueTomorrowCount).toBe(1);
   });
 
+  it("does not count a skipped review as due tomorrow", () => {
+    const tables = buildReviewLog([{ dueDate: "2027-01-10", status: "skipped" }]);
+
+    expect(selectReviewStats(tables, "2027-01-09").dueTomorrowCount).toBe(0);
+  });
+
   it("has no rate before a review has come due", () => {
     expect(selectReviewStats(buildTables(), "2027-01-09").completionPercent).toBeNull();
   });

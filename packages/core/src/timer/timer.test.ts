@@ -17,7 +17,7 @@ describe("the timer", () => {
     expect(getElapsedMs(running, START_MS + 728_000)).toBe(728_000);
   });
 
-  it("stands still while paused", () => {
+  it("does not advance while paused", () => {
     expect(getElapsedMs(pausedAfterFiveSeconds, START_MS + 60_000)).toBe(5000);
   });
 
