@@ -388,7 +388,6 @@ components:
           ownedItem: '#/components/schemas/OwnedItemChange'
     CoinEntryChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/CoinEntryChangeEntity'
@@ -416,7 +415,6 @@ components:
       type: string
     CoinEntryData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         amount:
           type: integer
@@ -446,7 +444,6 @@ components:
       type: string
     CreateAccountRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         timeZone:
           type: string
@@ -457,7 +454,6 @@ components:
       - timeZone
     Credentials:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         userId:
           type: string
@@ -494,8 +490,6 @@ components:
       type: string
     ExamTarget:
       type: object
-      description: The fields that identify a test, for a score record and for an
-        exam target.
       properties:
         testType:
           $ref: '#/components/schemas/TestType'
@@ -527,7 +521,6 @@ components:
       - testType
     ExportLink:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         url:
           type: string
@@ -536,7 +529,6 @@ components:
       - url
     ExportRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         dataset:
           $ref: '#/components/schemas/Dataset'
@@ -544,7 +536,6 @@ components:
       - dataset
     Health:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         status:
           type: string
@@ -557,7 +548,6 @@ components:
       type: string
     MaterialChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/MaterialChangeEntity'
@@ -584,7 +574,6 @@ components:
       type: string
     MaterialData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         name:
           type: string
@@ -619,7 +608,6 @@ components:
       type: string
     OwnedItemChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/OwnedItemChangeEntity'
@@ -646,7 +634,6 @@ components:
       type: string
     OwnedItemData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         acquiredAt:
           type: string
@@ -655,7 +642,6 @@ components:
       - acquiredAt
     PreferencesChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/PreferencesChangeEntity'
@@ -682,7 +668,6 @@ components:
       type: string
     PreferencesData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         timeZone:
           type: string
@@ -703,7 +688,6 @@ components:
       - timeZone
     ProfileChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/ProfileChangeEntity'
@@ -730,7 +714,6 @@ components:
       type: string
     ProfileData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         equippedAvatarId:
           type:
@@ -759,7 +742,6 @@ components:
       - examTarget
     RedeemCodeRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         email:
           type: string
@@ -773,7 +755,6 @@ components:
       - email
     Rejection:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           type: string
@@ -801,7 +782,6 @@ components:
       type: string
     ReviewTaskChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/ReviewTaskChangeEntity'
@@ -829,7 +809,6 @@ components:
       type: string
     ReviewTaskData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         sessionId:
           type: string
@@ -857,7 +836,6 @@ components:
       - status
     ScoreRecordChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/ScoreRecordChangeEntity'
@@ -884,8 +862,6 @@ components:
       type: string
     ScoreRecordData:
       type: object
-      description: The fields that identify a test, for a score record and for an
-        exam target.
       properties:
         testType:
           $ref: '#/components/schemas/TestType'
@@ -926,7 +902,6 @@ components:
       type: string
     SendCodeRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         email:
           type: string
@@ -936,7 +911,6 @@ components:
       - email
     StudySessionChange:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         entity:
           $ref: '#/components/schemas/StudySessionChangeEntity'
@@ -963,7 +937,6 @@ components:
       type: string
     StudySessionData:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         materialId:
           type: string
@@ -993,7 +966,6 @@ components:
       - studyDate
     SyncRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         since:
           type:
@@ -1010,7 +982,6 @@ components:
       - since
     SyncResponse:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         cursor:
           type: string
@@ -1046,7 +1017,6 @@ components:
       type: string
     UpdateAccountRequest:
       type: object
-      description: Names its fields in camelCase in JSON, and in snake_case in Python.
       properties:
         pushToken:
           type:

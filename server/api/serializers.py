@@ -10,10 +10,10 @@ def to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+# A class docstring would become the OpenAPI description of every subclass.
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Names its fields in camelCase in JSON, and in snake_case in Python."""
-
     def get_fields(self) -> dict[str, Any]:
+        """Name each field in camelCase in JSON, and in snake_case in Python."""
         fields = {}
         for name, field in super().get_fields().items():
             json_name = to_camel_case(name)

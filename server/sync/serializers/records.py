@@ -54,9 +54,8 @@ class NameField(TextField):
         return name
 
 
+# The fields that identify a test, shared by a score record and an exam target.
 class TestSerializer(CamelCaseSerializer):
-    """The fields that identify a test, for a score record and for an exam target."""
-
     test_type = serializers.ChoiceField(TestType.choices)
     score_scale = serializers.ChoiceField(
         ScoreScale.choices, allow_null=True, help_text="Set for TOEFL iBT, and null otherwise."
