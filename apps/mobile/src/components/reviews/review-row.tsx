@@ -14,6 +14,7 @@ import { ListRow } from "~/components/ui/list-row";
 import { SwipeRow } from "~/components/ui/swipe-row";
 import { Text } from "~/components/ui/text";
 import { useFormatters } from "~/hooks/use-formatters";
+import { useIsCompact } from "~/hooks/use-is-compact";
 
 import { ReviewStage } from "./review-stage";
 
@@ -34,6 +35,7 @@ export function ReviewRow({
 }: ReviewRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const isCompact = useIsCompact();
   const { material, session } = review;
 
   return (
@@ -42,7 +44,7 @@ export function ReviewRow({
         title={material.name}
         subtitle={session.note || formatDuration(session.minutes)}
         numberOfLines={1}
-        leading={<IconTile {...MATERIAL_APPEARANCE[material.type]} />}
+        leading={!isCompact && <IconTile {...MATERIAL_APPEARANCE[material.type]} />}
         onPress={onPress}
         action={
           isCompleted ? (

@@ -40,7 +40,7 @@ export function ReviewSheet({
       <View className="flex-row items-center gap-3">
         <IconTile {...MATERIAL_APPEARANCE[material.type]} />
         <View className="flex-1">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={3}>
             {material.name}
           </Text>
           <ReviewStage review={review} />
