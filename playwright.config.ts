@@ -15,7 +15,15 @@ const screenProjects = (["dark", "light"] as const).flatMap((colorScheme) =>
     Object.entries(SCREEN_SIZES).map(([sizeName, viewport]) => ({
       name: `screens-${colorScheme}-${locale}-${sizeName}`,
       testDir: "e2e/screens",
-      use: { colorScheme, locale, viewport, deviceScaleFactor: 2 },
+      use: {
+        colorScheme,
+        locale,
+        viewport,
+        deviceScaleFactor: 2,
+        reducedMotion: "reduce" as const,
+        // A new browser window costs more CPU time than loading the app.
+        reuseContext: true,
+      },
     })),
   ),
 );

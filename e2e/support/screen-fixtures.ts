@@ -1,12 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { TFunction } from "i18next";
 
 import { createI18n } from "~/lib/i18n";
 
+import { listSeriousViolations } from "./accessibility";
 import { expect, test as deviceTest } from "./fixtures";
 
-/** Longer than the app's slowest transition. */
-const ANIMATION_DURATION_MS = 800;
+/** With reduced motion, only scrolling and the segmented control still animate. */
+const ANIMATION_DURATION_MS = 500;
 
 interface ScreenFixtures {
   /** Translates into the project's language, to find controls by their names. */
@@ -23,6 +23,9 @@ export const test = deviceTest.extend<ScreenFixtures>({
       insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20 },
     });
     await provide(page);
+    // The next test reuses this context.
+    await page.context().setOffline(false);
+    await session.detach();
   },
   t: ({ locale }, provide) => provide(createI18n(locale === "ja" ? "ja" : "en").t),
   captureScreen: ({ page }, provide, testInfo) =>
@@ -32,10 +35,6 @@ export const test = deviceTest.extend<ScreenFixtures>({
         path: `screenshots/${testInfo.project.name.replace("screens-", "")}/${name}.png`,
       });
 
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const seriousViolations = violations
-        .filter(({ impact }) => impact === "serious" || impact === "critical")
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-      expect.soft(seriousViolations, name).toEqual([]);
+      expect.soft(await listSeriousViolations(page), name).toEqual([]);
     }),
 });
