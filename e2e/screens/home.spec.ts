@@ -1,6 +1,6 @@
 import { test } from "../support/screen-fixtures";
 
-test("the first day", async ({ device, context, t, captureScreen }) => {
+test("the first day", async ({ device, page, context, t, captureScreen }) => {
   await device.launchApp();
   await context.setOffline(true);
   await captureScreen("home-first-launch-offline");
@@ -27,7 +27,14 @@ test("the first day", async ({ device, context, t, captureScreen }) => {
 
   await device.restartApp("2038-01-22T08:00:00+09:00");
   await device.getButton(t("reviews.doneLabel", { material: "TOEIC Word Book" })).click();
+  await page.getByRole("dialog").waitFor();
   await captureScreen("celebration-title");
+
+  await device.closeSheetWith(t("common.continue"));
+  await device.getButton(t("sessions.add")).click();
+  await page.getByRole("radio", { name: t("materials.new") }).click();
+  await device.getInput(t("materials.name.label")).fill("toeic word book");
+  await captureScreen("session-existing-material");
 });
 
 for (const text of ["typical", "longest"] as const) {
@@ -80,7 +87,7 @@ test("an unknown link", async ({ device, captureScreen }) => {
   await captureScreen("not-found");
 });
 
-test("unreadable stored data", async ({ device, page, captureScreen }) => {
+test("unreadable stored data", async ({ device, page, t, captureScreen }) => {
   await device.launchApp();
   // React logs the error that the recovery screen catches.
   page.removeAllListeners("console");
@@ -89,4 +96,7 @@ test("unreadable stored data", async ({ device, page, captureScreen }) => {
   );
   await page.reload();
   await captureScreen("recovery");
+
+  await device.getButton(t("shell.recovery.backup.label")).click();
+  await captureScreen("recovery-backup");
 });

@@ -215,7 +215,7 @@ test("a new material's name that already exists names the material that gets the
   await typeText("Material name", "word book");
 
   expect(
-    screen.getByText("You already have “Word Book”. This session is added to it."),
+    screen.getByText("You already have “Word Book”. This session will be added to it."),
   ).toBeVisible();
 });
 

@@ -21,7 +21,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
       <ThemeProvider appearance="system">
         <Screen>
           <ScreenScrollView bottomEdge="safeArea">
-            <View className="pt-28">
+            <View className="pt-12">
               <RecoveryOptions cause={cause} onRetry={() => void retry()} />
             </View>
           </ScreenScrollView>
