@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildLog } from "../support/build-log";
-import { advanceTime, pressButton, waitForDoubleTapTimeout } from "../support/interactions";
+import { advanceTime, pressButton } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
 const OFFLINE_MESSAGE = "Offline – changes will sync.";
@@ -63,7 +63,6 @@ describe("the recovery screen", () => {
 
   async function continueFromBackup() {
     await pressButton("Use my backup");
-    await waitForDoubleTapTimeout();
     await pressButton("Continue from backup");
   }
 

@@ -1,7 +1,7 @@
 import { buildCoinEntry, buildTables } from "@fukuro/core/tests";
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, waitForDoubleTapTimeout } from "../support/interactions";
+import { pressButton, pressButtonImmediately } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 function renderRewards(balance) {
@@ -47,14 +47,12 @@ describe("a purchase", () => {
   });
 
   test("does not equip the avatar on a double tap", async () => {
-    await pressButton("Use Cat");
+    await pressButtonImmediately("Use Cat");
 
     expect(screen.getByLabelText("Cat: Owned")).toBeOnTheScreen();
   });
 
   test("offers to equip the avatar", async () => {
-    await waitForDoubleTapTimeout();
-
     await pressButton("Use Cat");
 
     expect(screen.getByRole("button", { name: "Cat: In use" })).toBeVisible();

@@ -5,9 +5,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildLog } from "../support/build-log";
 import {
   pressButton,
+  pressButtonImmediately,
   selectSegment,
   setAppState,
-  waitForDoubleTapTimeout,
 } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
@@ -47,7 +47,6 @@ test("an equipped title shows on Home", async () => {
 test("an unequipped title is gone from Home", async () => {
   await renderTitles(buildLog([{ minutes: 600 }]));
   await pressButton("Use Ten Hours In");
-  await waitForDoubleTapTimeout();
 
   await pressButton("Stop using Ten Hours In");
   fireEvent.press(screen.getByLabelText("Home"));
@@ -59,7 +58,7 @@ test("a double tap on Use leaves the title equipped", async () => {
   await renderTitles(buildLog([{ minutes: 600 }]));
   await pressButton("Use Ten Hours In");
 
-  await pressButton("Stop using Ten Hours In");
+  await pressButtonImmediately("Stop using Ten Hours In");
 
   expect(screen.getByText("In use")).toBeVisible();
 });

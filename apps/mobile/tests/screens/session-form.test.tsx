@@ -3,7 +3,12 @@ import { buildMaterial, generateTestId } from "@fukuro/core/tests";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildLog } from "../support/build-log";
-import { pressButton, pressControl, typeText } from "../support/interactions";
+import {
+  pressButton,
+  pressButtonImmediately,
+  pressControl,
+  typeText,
+} from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 async function openNewForm(query = "") {
@@ -226,4 +231,13 @@ test("a duration typed with units is saved in minutes", async () => {
   await pressButton("Save");
 
   expect(listSessions()).toMatchObject([{ minutes: 80 }]);
+});
+
+test("a double tap on the button that opens the form changes no field", async () => {
+  await renderApp();
+  await pressButton("Add study");
+
+  await pressButtonImmediately("5 minutes more");
+
+  expect(screen.getByLabelText("Minutes")).toHaveDisplayValue("30");
 });

@@ -7,10 +7,10 @@ import { buildLog } from "../support/build-log";
 import {
   advanceTime,
   pressButton,
+  pressButtonImmediately,
   pressControl,
   setAppState,
   typeText,
-  waitForDoubleTapTimeout,
 } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
@@ -198,7 +198,7 @@ test("a double tap on Start does not reach Discard", async () => {
   await renderApp({ url: "/timer" });
   await pressButton("Start");
 
-  await pressButton("Discard");
+  await pressButtonImmediately("Discard");
 
   expect(screen.queryByText("Discard this timer?")).toBeNull();
 });
@@ -206,7 +206,6 @@ test("a double tap on Start does not reach Discard", async () => {
 describe("Discard", () => {
   beforeEach(async () => {
     await renderRunningTimer();
-    await waitForDoubleTapTimeout();
     await pressButton("Discard");
   });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, type AppStateStatus, DeviceEventEmitter } from "react-native";
+import { AppState, type AppStateStatus, DeviceEventEmitter, StyleSheet } from "react-native";
 
 import { DOUBLE_TAP_TIMEOUT_MS } from "~/components/ui/double-tap-guard";
 
@@ -8,11 +8,20 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+function isTouchBlocked(element) {
+  if (!element) return false;
+  const { pointerEvents } = StyleSheet.flatten(element.props.style) ?? {};
+  return pointerEvents === "none" || isTouchBlocked(element.parent);
+}
+
+/** Like a user's deliberate tap, it comes after any `DoubleTapGuard` around the control has expired. */
 export async function pressControl(
   role: "button" | "link" | "radio" | "switch",
   name: string | RegExp,
 ) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const control = screen.getByRole(role, { name });
+  if (isTouchBlocked(control)) await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  fireEvent.press(control);
   await advanceTime(0);
 }
 
@@ -20,9 +29,10 @@ export async function pressButton(name: string | RegExp) {
   await pressControl("button", name);
 }
 
-/** Waits until a press no longer counts as the second tap of a double tap. */
-export async function waitForDoubleTapTimeout() {
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+/** The second tap of a double tap. */
+export async function pressButtonImmediately(name: string) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(0);
 }
 
 /** On iOS the segments are drawn natively, so the test sends the control's own event. */

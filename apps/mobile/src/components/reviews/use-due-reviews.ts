@@ -6,11 +6,12 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
 import { useStoreActions } from "~/components/shell/use-store-actions";
-import { DOUBLE_TAP_TIMEOUT_MS } from "~/components/ui/double-tap-guard";
 import { showToast } from "~/components/ui/toast";
 import { useSelector } from "~/hooks/use-client";
 import { useToday } from "~/hooks/use-today";
 import { playSuccessHaptic } from "~/lib/haptics";
+
+const ROW_REMOVAL_DELAY_MS = 600;
 
 export interface ReviewControls {
   /** The tasks that are done but whose rows are still shown. */
@@ -40,7 +41,7 @@ export function useDueReviews(): DueReviews & { controls: ReviewControls } {
 
   useEffect(() => {
     if (!snapshot) return;
-    const timer = setTimeout(() => setSnapshot(null), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setSnapshot(null), ROW_REMOVAL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [snapshot]);
 

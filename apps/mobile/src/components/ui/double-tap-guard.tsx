@@ -2,9 +2,9 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from "
 import { View } from "react-native";
 
 /** Longer than the gap between the two taps of a double tap. */
-export const DOUBLE_TAP_TIMEOUT_MS = 600;
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-/** Wraps a control that replaces the one just tapped, and ignores touches right after mounting. */
+/** For controls that appear where the user has just tapped: it ignores touches right after mount. */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   const [isEnabled, setIsEnabled] = useState(false);
 

@@ -21,6 +21,7 @@ import { playSuccessHaptic } from "~/lib/haptics";
 import { BottomFade } from "./bottom-fade";
 import { Button } from "./button";
 import { ConfirmSheet } from "./confirm-sheet";
+import { DoubleTapGuard } from "./double-tap-guard";
 import { IconButton } from "./icon-button";
 import { HEADER_CLASS_NAME } from "./screen-header";
 import { Text } from "./text";
@@ -104,7 +105,9 @@ export function FormScreen<Values extends FieldValues, Output>({
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
         >
-          <View className="gap-5 px-gutter pb-4 pt-1">{children}</View>
+          <DoubleTapGuard>
+            <View className="gap-5 px-gutter pb-4 pt-1">{children}</View>
+          </DoubleTapGuard>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View className="bg-card px-gutter pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
