@@ -144,6 +144,17 @@ describe("after Finish", () => {
     );
   });
 
+  test("the form is dated today if a change of time zone put the start date in the future", async () => {
+    await renderApp({
+      url: "/timer",
+      deviceState: { timer: { ...timer, startedOn: "2027-01-10" } },
+    });
+
+    await pressButton("Finish");
+
+    expect(screen.getByRole("radio", { name: "Today" })).toBeChecked();
+  });
+
   test("closing the form keeps the timer, paused", async () => {
     await renderRunningTimer();
     await pressButton("Finish");

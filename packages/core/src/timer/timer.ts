@@ -4,7 +4,7 @@ import { formatTimePart } from "../settings";
 /** Holds timestamps and no ticks, so it stays correct while the app is suspended or closed. */
 export interface TimerState {
   readonly materialId: string | null;
-  /** The date of the session that it becomes, even after midnight or a change of time zone. */
+  /** It stays the same after midnight or a change of time zone. */
   readonly startedOn: LocalDate;
   /** The time measured up to the last pause. */
   readonly accumulatedMs: number;
@@ -39,6 +39,11 @@ export function getElapsedMs({ accumulatedMs, runningSince }: TimerState, now: n
  */
 export function getTimerMinutes(timer: TimerState, now: number): number {
   return Math.max(1, Math.round(getElapsedMs(timer, now) / MS_PER_MINUTE));
+}
+
+/** The day that it started, unless that is in the future, as after a flight over the date line. */
+export function getTimerStudyDate({ startedOn }: TimerState, today: LocalDate): LocalDate {
+  return startedOn < today ? startedOn : today;
 }
 
 /** The time until the displayed second changes. A fixed interval would drift and skip one. */

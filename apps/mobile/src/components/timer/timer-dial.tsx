@@ -1,6 +1,11 @@
 import { MS_PER_MINUTE } from "@fukuro/core/dates";
 import { getDailyGoalProgress, selectDailyGoalProgress } from "@fukuro/core/progress";
-import { formatElapsedTime, isTimerRunning, type TimerState } from "@fukuro/core/timer";
+import {
+  formatElapsedTime,
+  getTimerStudyDate,
+  isTimerRunning,
+  type TimerState,
+} from "@fukuro/core/timer";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -28,7 +33,7 @@ export function TimerDial({ timer }: { timer: TimerState | null }): ReactElement
   const { height } = useWindowDimensions();
   const today = useToday();
   const elapsedMs = useElapsedMs(timer);
-  const studyDate = timer?.startedOn ?? today;
+  const studyDate = timer ? getTimerStudyDate(timer, today) : today;
   const { minutes, goalMinutes } = useSelector(selectDailyGoalProgress, studyDate);
   const goal = getDailyGoalProgress(minutes + elapsedMs / MS_PER_MINUTE, goalMinutes);
   const isPaused = timer !== null && !isTimerRunning(timer);

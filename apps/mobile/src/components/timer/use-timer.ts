@@ -2,6 +2,7 @@ import { selectMaterialSummaryOrDefault } from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import {
   getTimerMinutes,
+  getTimerStudyDate,
   pauseTimer,
   resumeTimer,
   startTimer,
@@ -61,7 +62,7 @@ export function useTimer(): TimerController {
     openSessionForm({
       source: "timer",
       materialId: material?.id,
-      studyDate: currentTimer.startedOn,
+      studyDate: getTimerStudyDate(currentTimer, today),
       minutes: String(getTimerMinutes(currentTimer, now)),
     });
   }
