@@ -7,6 +7,7 @@ import {
   pressButton,
   pressButtonImmediately,
   pressControl,
+  resumeApp,
   typeText,
 } from "../support/interactions";
 import { renderApp } from "../support/render-app";
@@ -240,4 +241,13 @@ test("a double tap on the button that opens the form changes no field", async ()
   await pressButtonImmediately("5 minutes more");
 
   expect(screen.getByLabelText("Minutes")).toHaveDisplayValue("30");
+});
+
+test("asks for a new material after another device deletes the account", async () => {
+  const { fakeApi } = await openNewForm();
+  fakeApi.server.accounts[0].isDeleted = true;
+
+  await resumeApp();
+
+  expect(screen.getByRole("radio", { name: "New material" })).toBeChecked();
 });

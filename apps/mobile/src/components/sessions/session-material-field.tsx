@@ -1,7 +1,7 @@
 import { selectActiveMaterials, selectMaterialsById } from "@fukuro/core/materials";
 import { NEW_MATERIAL_ID } from "@fukuro/core/sessions";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -34,6 +34,11 @@ export function SessionMaterialField({ control }: { control: SessionFormControl 
       ? [...recentMaterials, selectedMaterial]
       : recentMaterials;
   const isNewMaterial = field.value === NEW_MATERIAL_ID;
+
+  // Deleting the account on another device erases the selected material while the form is open.
+  useEffect(() => {
+    if (!selectedMaterial && !isNewMaterial) field.onChange(NEW_MATERIAL_ID);
+  }, [selectedMaterial, isNewMaterial, field]);
 
   return (
     <>
