@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from "../dates";
 import { normalizeTypedText } from "./text";
 
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
@@ -6,7 +7,6 @@ const SCORE_UNIT = /(点|points?|pts?)$/i;
 const MINUTE_UNIT = /(分間?|minutes?|mins?\.?|m)$/i;
 /** Captures the text before and after an hour unit, or the colon of `1:30`. */
 const HOURS_AND_MINUTES = /^(.+?)(?:時間|hours?|hrs?|h|:(?=[0-5]\d$))(.*)$/i;
-const MINUTES_PER_HOUR = 60;
 
 /**
  * Reads a non-negative number with at most two decimals, or returns NaN. A comma before three
