@@ -15,13 +15,16 @@ describe("a new session", () => {
     });
   });
 
-  it("repeats the last session, apart from its note", () => {
+  it("repeats the last session's material and minutes, but not its note", () => {
     expect(getNewSessionFormValues(tables, "2027-01-09", {})).toMatchObject({
       materialId: MATERIAL_ID,
       minutes: "25",
-      scheduleReviews: false,
       note: "",
     });
+  });
+
+  it("schedules reviews even if the last session had none", () => {
+    expect(getNewSessionFormValues(tables, "2027-01-09", {}).scheduleReviews).toBe(true);
   });
 
   it("prefers the date and minutes of its parameters", () => {

@@ -6,13 +6,13 @@ import { getSessionFormValues, NEW_MATERIAL_ID, type SessionFormValues } from ".
 const DEFAULT_SESSION_MINUTES = 30;
 
 /**
- * Fills what `params` omits from the material's last session. A link from outside the app can
+ * The minutes default to those of the material's last session. A link from outside the app can
  * carry any text, so an unknown material or a malformed value falls back to the default.
  */
 export function getNewSessionFormValues(
   tables: Tables,
   today: LocalDate,
-  params: { materialId?: string; studyDate?: string; minutes?: string },
+  params: { materialId?: string; studyDate?: string; minutes?: string; scheduleReviews?: string },
 ): SessionFormValues {
   const { materialId = null, studyDate = "", minutes } = params;
   const summary = selectMaterialSummaryOrDefault(tables, materialId);
@@ -22,6 +22,6 @@ export function getNewSessionFormValues(
     materialId: summary?.material.id ?? NEW_MATERIAL_ID,
     studyDate: isLocalDate(studyDate) ? studyDate : today,
     minutes: Number(minutes) || (lastSession?.minutes ?? DEFAULT_SESSION_MINUTES),
-    scheduleReviews: lastSession?.scheduleReviews,
+    scheduleReviews: params.scheduleReviews !== "false",
   });
 }

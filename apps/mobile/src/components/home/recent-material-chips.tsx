@@ -26,7 +26,12 @@ export function RecentMaterialChips(): ReactElement | null {
             {...MATERIAL_APPEARANCE[material.type]}
             label={material.name}
             detail={formatDuration(lastSession.minutes)}
-            onPress={() => openSessionForm({ materialId: material.id })}
+            onPress={() =>
+              openSessionForm({
+                materialId: material.id,
+                scheduleReviews: `${lastSession.scheduleReviews}`,
+              })
+            }
           />
         ))}
       </ScrollingChipGroup>

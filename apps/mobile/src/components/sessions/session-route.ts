@@ -6,6 +6,7 @@ export type SessionRouteParams = {
   materialId?: string;
   studyDate?: string;
   minutes?: string;
+  scheduleReviews?: `${boolean}`;
   /** With `timer`, saving also clears the timer and returns to Home. */
   source?: "timer";
 };
