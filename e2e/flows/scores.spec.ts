@@ -40,6 +40,24 @@ test("a TOEIC score of 1000 is rejected", async ({ device, page }) => {
   await expect(page.getByRole("alert")).toHaveText("Enter a score from 10 to 990, in steps of 5.");
 });
 
+test("a score shows its change and the time studied since the previous one", async ({
+  device,
+  page,
+}) => {
+  await device.launchApp();
+  await device.logFirstSession();
+  await device.restartApp("2038-01-22T12:00:00+09:00");
+  await device.logSession({ minutes: "25" });
+  await page.goto("/scores");
+  await addScore(device, "550", "Yesterday");
+  await device.closeSheetWith("Continue");
+
+  await addScore(device, "620", "Today");
+  await device.closeSheetWith("Continue");
+
+  await expect(device.getButton(/25 min studied since last test/)).toContainText("+70");
+});
+
 test("an exam target counts down and reaches the server", async ({ device }) => {
   await device.launchApp({ path: "/scores" });
 
