@@ -96,3 +96,18 @@ describe("when the connection drops during the download", () => {
     expect(fakeApi.server.codes).toHaveLength(1);
   });
 });
+
+test("returning to the screen during the cooldown uses the code already sent", async () => {
+  const { fakeApi } = await renderApp({ url: "/settings" });
+  await pressButton("Restore on this device");
+  await requestCode();
+  await pressButton("Back");
+  await pressButton("Restore on this device");
+
+  await pressButton("Send code");
+
+  expect(screen.getByLabelText("6-digit code")).toBeOnTheScreen();
+  expect(fakeApi.requests.filter(({ route }) => route === "POST /auth/email/request")).toHaveLength(
+    1,
+  );
+});

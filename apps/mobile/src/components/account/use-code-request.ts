@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useClient } from "~/hooks/use-client";
@@ -7,6 +7,7 @@ import { useServices } from "~/hooks/use-services";
 
 /** The server refuses another code for this long. */
 const RESEND_COOLDOWN_MS = 30_000;
+const SENT_CODE_QUERY_KEY = ["sentCode"];
 
 /** The operation that the emailed code authorizes. */
 export type CodePurpose = "register" | "change" | "restore";
@@ -28,11 +29,19 @@ export interface CodeRequest {
 export function useCodeRequest(): CodeRequest {
   const { account } = useClient();
   const { clock } = useServices();
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const queryClient = useQueryClient();
+  // A user who left the screen and returns during the cooldown can only use the code already sent.
+  const [sentCode, setSentCode] = useState(() => {
+    const previousCode = queryClient.getQueryData<SentCode>(SENT_CODE_QUERY_KEY);
+    return previousCode && clock.now() < previousCode.resendAllowedAt ? previousCode : null;
+  });
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: account.requestCode,
-    onSuccess: (_, email) =>
-      setSentCode({ email, resendAllowedAt: clock.now() + RESEND_COOLDOWN_MS }),
+    onSuccess(_, email) {
+      const nextCode = { email, resendAllowedAt: clock.now() + RESEND_COOLDOWN_MS };
+      queryClient.setQueryData(SENT_CODE_QUERY_KEY, nextCode);
+      setSentCode(nextCode);
+    },
   });
 
   function sendCode(email: string, onSent: () => void): void {
