@@ -71,13 +71,13 @@ function BackupConfirmation({ onQuarantined, onCancel }: BackupConfirmationProps
       title={t("shell.recovery.backup.title")}
       message={t("shell.recovery.backup.message")}
     >
-      <View className="gap-2 self-stretch">
-        {hasFailed && <ErrorMessage message={t("shell.saveFailed.message")} />}
-        <DoubleTapGuard>
+      <DoubleTapGuard>
+        <View className="gap-2 self-stretch">
+          {hasFailed && <ErrorMessage message={t("shell.saveFailed.message")} />}
           <Button label={t("shell.recovery.backup.confirm")} onPress={handleConfirm} />
-        </DoubleTapGuard>
-        <Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
-      </View>
+          <Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
+        </View>
+      </DoubleTapGuard>
     </EmptyState>
   );
 }

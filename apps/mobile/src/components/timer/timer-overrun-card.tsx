@@ -17,8 +17,8 @@ export function TimerOverrunCard({ minutes }: { minutes: number }): ReactElement
   return minutes > max ? (
     <ListCard surface="muted">
       <ListRow
-        title={t("timer.overrun.title", { duration: formatDuration(minutes) })}
-        subtitle={t("timer.overrun.message", { max })}
+        title={t("timer.overrun.title")}
+        subtitle={t("timer.overrun.message", { duration: formatDuration(minutes), max })}
         leading={<IconTile icon={Timer} tone="coin" />}
       />
     </ListCard>

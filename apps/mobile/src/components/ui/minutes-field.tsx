@@ -40,7 +40,8 @@ export function MinutesField<Values extends FieldValues, Output>({
   const errorMessage = useValidationMessage(fieldState.error);
   const text: string = value;
   const minutes = parseTypedMinutes(text) || 0;
-  const hasTypedUnit = minutes > 0 && Number.isNaN(parseTypedNumber(text));
+  const hasTypedUnit = text !== "" && Number.isNaN(parseTypedNumber(text));
+  const variant = hasTypedUnit ? "heading" : "hero";
 
   function setMinutes(nextMinutes: number): void {
     playSelectionHaptic();
@@ -63,14 +64,15 @@ export function MinutesField<Values extends FieldValues, Output>({
         <View className="flex-1 flex-row items-center justify-center">
           <TextInput
             ref={ref}
-            variant="hero"
+            variant={variant}
+            maxFontSizeMultiplier={1}
             aria-label={label}
             inputMode="numeric"
             selectTextOnFocus
             value={text}
             onChangeText={onChange}
             onBlur={onBlur}
-            width={estimateTextWidth(text, TYPE_SCALE.hero.fontSize) + CARET_SPACE}
+            width={estimateTextWidth(text, TYPE_SCALE[variant].fontSize) + CARET_SPACE}
             className="h-[68px] min-w-11 shrink p-0 text-center"
           />
           <Text weight="semibold" color="foregroundSubtle" className="pt-5">
