@@ -1,6 +1,9 @@
 import { createEmailAddress, registerEmail, requestCode } from "../support/email";
 import { expect, test } from "../support/fixtures";
 
+/** The server counts it on its own clock, which a test cannot advance. */
+const RESEND_COOLDOWN_MS = 30_000;
+
 test("the backup status counts offline changes until they are synced", async ({
   device,
   context,
@@ -23,6 +26,7 @@ test("a new address replaces the registered one after its code is accepted", asy
   await device.launchApp();
   await registerEmail(device, createEmailAddress());
   await device.getButton(/^Change email/).click();
+  await device.page.waitForTimeout(RESEND_COOLDOWN_MS);
   const code = await requestCode(device, newAddress);
 
   await device.getInput("6-digit code").fill(code);
