@@ -170,7 +170,9 @@ describe("after Finish", () => {
 
     await pressButton("Finish");
 
-    expect(screen.getByText("The timer ran for 12 h")).toBeVisible();
+    expect(
+      screen.getByText("It ran for 12 h. Enter the minutes you studied, up to 600."),
+    ).toBeVisible();
   });
 
   test("the form asks for no correction of 600 minutes", async () => {
@@ -178,7 +180,7 @@ describe("after Finish", () => {
 
     await pressButton("Finish");
 
-    expect(screen.queryByText(/^The timer ran for/)).toBeNull();
+    expect(screen.queryByText("Timer left running?")).toBeNull();
   });
 
   test("more than 600 minutes cannot be saved", async () => {
