@@ -2,12 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { buyAvatar, completeReview, saveSession } from "@fukuro/core/actions";
+import { MS_PER_DAY } from "@fukuro/core/dates";
 import { listRecords } from "@fukuro/core/records";
 import { isAvatarOwned, selectCoinBalance } from "@fukuro/core/rewards";
 import { buildSessionInput } from "@fukuro/core/tests";
 
 import type { Device } from "./device";
-import { DAY_MS, Simulation } from "./simulation";
+import { Simulation } from "./simulation";
 
 function logSessions(device: Device, sessionCount: number): void {
   const input = buildSessionInput({ material: { name: "Word Book", type: "textbook" } });
@@ -33,7 +34,7 @@ export function defineConflictTests(): void {
   test("a review that is finished twice on one phone and again on another pays once", async () => {
     const [simulation, first, second] = await createTwoDevices(1);
     const taskId = `${listRecords(first.tables.studySession)[0]?.id}:1`;
-    simulation.now += DAY_MS;
+    simulation.now += MS_PER_DAY;
     for (const device of [first, first, second]) device.dispatch(completeReview, { taskId });
 
     await simulation.syncAllDevices();

@@ -101,7 +101,7 @@ const EDITS = [
 export const makeRandomEdit: RandomEdit = (tables, random, context) =>
   random.drawItem(EDITS)(tables, random, context);
 
-/** What a learner does about the mark "Not backed up". */
+/** Renames each material that the server rejected, which queues it again. */
 export const correctInvalidMaterials: Action<void> = (tables, _input, context) => {
   const changes = listLiveRecords(tables.material)
     .filter(({ name }) => name === INVALID_NAME)

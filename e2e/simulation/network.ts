@@ -8,9 +8,9 @@ const FAULTS = [
   "captivePortal",
 ] as const;
 
-/** Carries the requests of one account's devices, and breaks some of those to `/sync`. */
+/** Sends the requests of one account's devices, and injects faults into those to `/sync`. */
 export class Network {
-  /** The probability that a request meets a fault. */
+  /** The probability of a fault in each request. */
   faultRate = 0;
   /** The status of each response from the server. */
   readonly statuses: number[] = [];

@@ -1,9 +1,10 @@
+import { MS_PER_DAY, MS_PER_HOUR } from "@fukuro/core/dates";
 import { listAllChanges } from "@fukuro/core/store";
 
 import { LOCALE, type Device } from "./device";
 import { correctInvalidMaterials, createSessionEdit, makeRandomEdit } from "./edits";
 import { checkInvariants } from "./invariants";
-import { DAY_MS, HOUR_MS, Simulation, START_DATE } from "./simulation";
+import { Simulation, START_DATE } from "./simulation";
 import { createSeedData } from "../../dev/seed";
 
 const STEP_COUNT = 60;
@@ -30,7 +31,7 @@ const editAndSyncOtherDevice: Step = async (simulation, device) => {
 
 const INTERLEAVED_STEPS = [editRecords, editLatestSession, editAndSyncOtherDevice];
 
-/** Syncs, and may take another step while each response is on its way. */
+/** Syncs, and may take another step while each response is in flight. */
 const syncWithInterleaving: Step = async (simulation, device) => {
   const { random } = simulation;
   simulation.beforeResponse = async (receiver) => {
@@ -41,7 +42,7 @@ const syncWithInterleaving: Step = async (simulation, device) => {
   simulation.beforeResponse = async () => {};
 };
 
-/** The storage stops between two writes. Then the app restarts, or space is freed under it. */
+/** Storage fails between two writes, and recovers with or without a restart of the app. */
 const interruptWrites: Step = async (simulation, device) => {
   const { random } = simulation;
   device.storage.failAfterWrites(random.drawInteger(12));
@@ -55,12 +56,12 @@ const interruptWrites: Step = async (simulation, device) => {
 };
 
 const advanceTime: Step = (simulation) => {
-  simulation.now += simulation.random.drawItem([1, HOUR_MS, DAY_MS]);
+  simulation.now += simulation.random.drawItem([1, MS_PER_HOUR, MS_PER_DAY]);
 };
 
 const deliverDelayedRequests: Step = ({ network }) => network.deliverDelayedRequests();
 
-/** What a device meets after the operator has restored the database. */
+/** Simulates a database restore, which invalidates every cursor. */
 const invalidateCursor: Step = (_simulation, device) => {
   device.client.store.updateAccount({ cursor: "previous:1" });
 };
@@ -114,7 +115,7 @@ async function addDevices(simulation: Simulation, seed: number): Promise<void> {
 
   function addDevice(): Promise<Device> {
     return simulation.addDevice({
-      clockOffsetMs: random.drawItem([-DAY_MS, 0, DAY_MS]),
+      clockOffsetMs: random.drawItem([-MS_PER_DAY, 0, MS_PER_DAY]),
       maxBatchSize: hasLongHistory ? 500 : random.drawItem([2, 5, 20, 500]),
     });
   }

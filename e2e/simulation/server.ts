@@ -4,27 +4,21 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import { setTimeout } from "node:timers/promises";
 
+import { getServerEnvironment } from "../support/environment";
+
 const SERVER_DIRECTORY = path.join(__dirname, "../../server");
-const PORT = process.env.SIMULATION_API_PORT ?? "8130";
+const PORT = Number(process.env.SIMULATION_API_PORT ?? 8130);
 const POLL_INTERVAL_MS = 100;
 
 export const BASE_URL = `http://127.0.0.1:${PORT}`;
 
 /** Starts the development server on its own database. Resolves to the function that stops it. */
 export async function startServer(): Promise<() => void> {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgres:///fukuro");
-  databaseUrl.pathname += "_simulation";
   const server = spawn("poetry", ["-C", SERVER_DIRECTORY, "run", "python", "-m", "dev"], {
     stdio: ["ignore", "ignore", "pipe"],
     env: {
       ...process.env,
-      DATABASE_URL: databaseUrl.href,
-      API_HOST: "127.0.0.1",
-      API_PORT: PORT,
-      // Empty rates turn the throttles off, because every simulated device shares one address.
-      THROTTLE_ACCOUNT_RATE: "",
-      THROTTLE_REGISTRATION_RATE: "",
-      THROTTLE_EMAIL_CODE_RATE: "",
+      ...getServerEnvironment({ port: PORT, databaseSuffix: "simulation" }),
     },
   });
   // Django warns about every 4xx response, and the simulated faults cause many.

@@ -10,8 +10,6 @@ import { BASE_URL } from "./server";
 import { createRandom, type Random } from "../../dev/seed/random";
 
 export const START_DATE = "2027-01-09";
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
 
 /** One learner's account: its devices, their network and the time. */
 export class Simulation {
