@@ -1,7 +1,13 @@
 import fc from "fast-check";
 
 import { addDays } from "./local-date";
-import { getLocalDate, getLocalTime, getNextMidnight, isSupportedTimeZone } from "./time-zone";
+import {
+  getFixedOffsetTimeZone,
+  getLocalDate,
+  getLocalTime,
+  getNextMidnight,
+  isSupportedTimeZone,
+} from "./time-zone";
 import { PROPERTY_OPTIONS } from "../tests/properties";
 
 afterEach(() => jest.restoreAllMocks());
@@ -69,5 +75,15 @@ describe("getLocalTime", () => {
     ["Asia/Kolkata", "20:35"],
   ])("gives the 24-hour time in %s", (timeZone, expected) => {
     expect(getLocalTime(Date.parse("2027-01-09T15:05:00Z"), timeZone)).toBe(expected);
+  });
+});
+
+describe("getFixedOffsetTimeZone", () => {
+  it.each([
+    ["Pacific/Kiritimati", "Etc/GMT-14"],
+    ["America/Los_Angeles", "Etc/GMT+8"],
+    ["UTC", "Etc/GMT+0"],
+  ])("maps %s to %s in January", (timeZone, expected) => {
+    expect(getFixedOffsetTimeZone(Date.parse("2027-01-09T15:05:30Z"), timeZone)).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
 import type { LocalDate } from "./local-date";
-import { MS_PER_MINUTE } from "./units";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "./units";
 
 /** Every UTC offset in use is a multiple of 15 minutes. */
 const OFFSET_STEP_MS = 15 * MS_PER_MINUTE;
@@ -42,6 +42,14 @@ export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
 /** The `HH:mm` time in `timeZone` at `epochMs`. */
 export function getLocalTime(epochMs: number, timeZone: string): string {
   return getFormatter("time", timeZone).format(epochMs);
+}
+
+/** The `Etc/GMT` zone whose whole-hour offset is nearest to that of `timeZone` at `epochMs`. */
+export function getFixedOffsetTimeZone(epochMs: number, timeZone: string): string {
+  const localTimestamp = `${getLocalDate(epochMs, timeZone)}T${getLocalTime(epochMs, timeZone)}:00Z`;
+  const offsetHours = Math.round((Date.parse(localTimestamp) - epochMs) / MS_PER_HOUR);
+  // These names invert the sign: Etc/GMT-9 is UTC+9.
+  return `Etc/GMT${offsetHours > 0 ? "-" : "+"}${Math.abs(offsetHours)}`;
 }
 
 /**

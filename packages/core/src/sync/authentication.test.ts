@@ -35,6 +35,17 @@ describe("on the first launch", () => {
     expect(listServerChanges(device, "studySession")).toHaveLength(1);
   });
 
+  test("a time zone that the server refuses is replaced by its UTC offset", async () => {
+    const device = createTestDevice();
+    device.api.setFailure({ status: 400, code: "invalid_request" }, ({ body }) =>
+      JSON.stringify(body).includes("Asia/Tokyo"),
+    );
+
+    await device.sync.syncNow();
+
+    expect(device.api.requests[1]?.body).toEqual({ timeZone: "Etc/GMT-9", language: "en" });
+  });
+
   test("overlapping operations register one account", async () => {
     const device = createTestDevice();
 

@@ -1,8 +1,9 @@
 import { hasErrorCode, isUnauthorized } from "../api";
 import type { ApiClient, Credentials, RequestContext } from "../api";
+import { getFixedOffsetTimeZone } from "../dates";
 import type { DeviceLocale } from "../records";
-import { selectPreferences } from "../settings";
-import { addNotice, createErasedState, type Store, type StoreState } from "../store";
+import { selectPreferences, selectTimeZone } from "../settings";
+import { addNotice, createErasedState, type Clock, type Store, type StoreState } from "../store";
 import type { CredentialStore } from "./credential-store";
 import { assignRecordsToAccount } from "./full-upload";
 
@@ -10,6 +11,7 @@ export interface AuthenticationDependencies {
   readonly store: Store;
   readonly api: ApiClient;
   readonly credentialStore: CredentialStore;
+  readonly clock: Clock;
   readonly getDeviceDefaults: () => DeviceLocale;
 }
 
@@ -49,16 +51,19 @@ export function createStateAfterDeletion(
 }
 
 async function registerAccount(
-  { store, api, credentialStore }: AuthenticationDependencies,
+  { store, api, credentialStore, clock, getDeviceDefaults }: AuthenticationDependencies,
   signal?: AbortSignal,
 ): Promise<Credentials> {
-  const { timeZone, language } = selectPreferences(store.getState().tables);
+  const { tables } = store.getState();
+  const { timeZone, language } = selectPreferences(tables);
   const credentials = await api
     .createAccount({ timeZone, language }, signal)
     .catch((error: unknown) => {
       if (!hasErrorCode(error, "invalid_request")) throw error;
-      // A zone name that the server lacks must not keep the records from being backed up.
-      return api.createAccount({ timeZone: "UTC", language }, signal);
+      // The server lacks the zone's name. Its offset keeps dates and reminders in local time.
+      const supportedZone = selectTimeZone(tables, getDeviceDefaults().timeZone);
+      const offsetZone = getFixedOffsetTimeZone(clock.now(), supportedZone);
+      return api.createAccount({ timeZone: offsetZone, language }, signal);
     });
   await credentialStore.save([credentials]);
   store.commit(assignRecordsToAccount(store.getState(), credentials.userId));

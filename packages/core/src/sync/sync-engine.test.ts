@@ -84,6 +84,7 @@ describe("after a failure", () => {
     ["network_error", true],
     ["lost_response", true],
     ["captive_portal", true],
+    [{ status: 408, code: "invalid_request" }, true],
     [{ status: 429, code: "rate_limited" }, true],
     [{ status: 503, code: "database_unavailable" }, true],
     [{ status: 400, code: "invalid_request" }, false],

@@ -114,7 +114,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     scheduleSync(Math.max(getRetryDelayMs(failureCount), (error.retryAfterSeconds ?? 0) * 1000));
   }
 
-  /** The signal for this device's own write can overtake the response, so it waits for the sync. */
+  /** The signal for this device's own write can arrive before the response, so it is deferred. */
   function handleLiveCursor(cursor: string): void {
     const { isSyncing } = status.getState();
     deferredCursor = isSyncing ? cursor : null;
