@@ -27,8 +27,7 @@ function createAppProject(platform) {
       "\\.[jt]sx?$": [
         "babel-jest",
         {
-          configFile: false,
-          presets: ["babel-preset-expo"],
+          configFile: path.join(APP_DIRECTORY, "babel.config.js"),
           caller: { name: "metro", bundler: "metro", platform },
         },
       ],
