@@ -2,7 +2,7 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { AppRoot } from "~/app-root";
 
@@ -14,6 +14,8 @@ import { suppressClickAfterDrag } from "./preview-gestures";
 if (Platform.OS === "web") {
   loadPreviewFonts();
   suppressClickAfterDrag();
+  // react-native-web lacks the function that moves a phone's screen reader.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
 }
 
 const services = createDevServices(readLaunchOptions());

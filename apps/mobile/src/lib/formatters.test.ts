@@ -12,6 +12,7 @@ test.each([
   ["formatDayLabel", "2027-01-20", "Yesterday", "昨日"],
   ["formatDayLabel", "2027-01-19", "Tue, Jan 19", "1月19日（火）"],
   ["formatDayLabel", "2026-12-06", "Sun, Dec 6, 2026", "2026年12月6日（日）"],
+  ["formatCompactMonthDay", "2027-02-04", "Feb 4", "2/4"],
   ["formatDaysAgo", "2027-01-18", "3 days ago", "3日前"],
   ["formatYearMonth", "2027-01", "January 2027", "2027年1月"],
   [

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { advanceTime, pressButton } from "../support/interactions";
@@ -39,7 +39,7 @@ test("closing the sheet cancels a pending export", async () => {
   const resumeResponses = fakeApi.pauseResponses();
   await pressButton(/^Study sessions/);
 
-  act(() => screen.getByLabelText("Export your log").props.onAccessibilityEscape());
+  fireEvent(screen.getByRole("heading", { name: "Export your log" }), "accessibilityEscape");
   resumeResponses();
   await advanceTime(1000);
 

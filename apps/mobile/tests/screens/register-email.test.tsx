@@ -199,6 +199,7 @@ test("an address that has another account restores it with the same code", async
 
   await pressButton("Restore");
   await pressButton("Replace and restore");
+  await pressButton("Continue");
 
   expect(screen.getByText("18 min to your daily goal")).toBeVisible();
 });

@@ -45,6 +45,7 @@ test("confirming opens Home with the account's data", async () => {
   await renderWarning();
 
   await pressButton("Replace and restore");
+  await pressButton("Continue");
 
   expect(screen.getByText("18 min to your daily goal")).toBeVisible();
 });

@@ -35,7 +35,9 @@ describe("a purchase", () => {
   });
 
   test("deducts the price", () => {
-    expect(screen.getByLabelText("Balance: 10 coins")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText("Balance: 10 coins", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   test("is celebrated", () => {
@@ -43,7 +45,7 @@ describe("a purchase", () => {
   });
 
   test("does not equip the avatar", () => {
-    expect(screen.getByLabelText("Cat: Owned")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Cat: Owned", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test("does not equip the avatar on a double tap", async () => {

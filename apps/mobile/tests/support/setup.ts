@@ -11,16 +11,10 @@ jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 
-// The library's own mock never reports that a sheet has closed.
-jest.mock("@gorhom/bottom-sheet", () => {
-  const mock = jest.requireActual("@gorhom/bottom-sheet/mock");
-  class BottomSheetModal extends mock.BottomSheetModal {
-    dismiss() {
-      this.props.onDismiss();
-    }
-  }
-  return { ...mock, BottomSheetModal };
-});
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  ...jest.requireActual("./bottom-sheet-mock"),
+}));
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

@@ -1,5 +1,4 @@
 import { selectPreferences } from "@fukuro/core/settings";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -7,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { CelebrationProvider } from "~/components/celebration/celebration-provider";
 import { PromptProvider } from "~/components/prompts/prompt-provider";
+import { SheetProvider } from "~/components/ui/sheet-provider";
 import { ToastHost } from "~/components/ui/toast";
 import { useSelector, useStoreState } from "~/hooks/use-client";
 
@@ -21,7 +21,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** A sheet renders at `BottomSheetModalProvider`, so every context that it reads is above that. */
+/** A sheet renders at `SheetProvider`, so every context that it reads is above that. */
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const appearance = useStoreState((state) => state.deviceState.appearance);
@@ -34,11 +34,11 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
           <TodayProvider>
             <LocaleProvider language={language}>
               <ThemeProvider appearance={appearance}>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <PromptProvider>
                     <CelebrationProvider>{children}</CelebrationProvider>
                   </PromptProvider>
-                </BottomSheetModalProvider>
+                </SheetProvider>
                 <ToastHost />
               </ThemeProvider>
             </LocaleProvider>

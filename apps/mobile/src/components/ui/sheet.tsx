@@ -1,30 +1,32 @@
 import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, type RefObject, use, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { useNavigation } from "expo-router";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useEffect,
+  useRef,
+} from "react";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "~/hooks/use-back-button";
-import { ColorSchemeContext } from "~/hooks/use-colors";
 import { useTrackOpenSheet } from "~/hooks/use-open-sheets";
 
+import { MIN_BACKDROP_HEIGHT, SheetBackdrop } from "./sheet-backdrop";
 import { Text } from "./text";
 import { dismissToast } from "./toast";
-
-/** The part of the backdrop that stays visible, and tappable, above the tallest sheet. */
-const MIN_BACKDROP_HEIGHT = 44;
-const BACKDROP_OPACITIES = { dark: 0.65, light: 0.4 };
 
 export interface SheetController {
   /** Slides the sheet out, then calls `onDismiss` and `onClosed`. Navigate from `onClosed`. */
   close: (onClosed?: () => void) => void;
   modalRef: RefObject<BottomSheetModal | null>;
+  handleOpen: () => void;
   handleDismiss: () => void;
 }
 
@@ -34,17 +36,21 @@ export interface SheetController {
  */
 export function useSheet(onDismiss: () => void): SheetController {
   const modalRef = useRef<BottomSheetModal>(null);
-  const onClosedRef = useRef<() => void>(undefined);
+  const closeRequestRef = useRef<{ onClosed?: () => void }>(null);
 
   return {
     modalRef,
     close(onClosed) {
-      onClosedRef.current = onClosed;
+      closeRequestRef.current = { onClosed };
       modalRef.current?.dismiss();
+    },
+    handleOpen() {
+      // The library ignores `dismiss` until the opening animation has moved the sheet.
+      if (closeRequestRef.current) modalRef.current?.dismiss();
     },
     handleDismiss() {
       onDismiss();
-      onClosedRef.current?.();
+      closeRequestRef.current?.onClosed?.();
     },
   };
 }
@@ -63,16 +69,27 @@ export function Sheet({
   isTitleHidden = false,
   children,
 }: SheetProps): ReactElement {
-  const { modalRef, close, handleDismiss } = controller;
+  const { modalRef, close, handleOpen, handleDismiss } = controller;
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const contentRef = useRef<View>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     dismissToast();
     modalRef.current?.present();
   }, [modalRef]);
-  useBackButton(close);
-  useTrackOpenSheet();
+  // A link or a reminder can leave the owner's tab, which then freezes and cannot close the sheet.
+  useEffect(
+    () => navigation.addListener("blur", () => modalRef.current?.dismiss()),
+    [navigation, modalRef],
+  );
+
+  function handleSnapPointChange(index: number): void {
+    if (index !== 0) return;
+    if (contentRef.current) AccessibilityInfo.sendAccessibilityEvent(contentRef.current, "focus");
+    handleOpen();
+  }
 
   return (
     <BottomSheetModal
@@ -86,40 +103,47 @@ export function Sheet({
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleSnapPointChange}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={() => close()}
-          className="gap-4 px-gutter pt-2"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
+      {/* TalkBack would read a label on the scroll view's child in place of the text inside it. */}
+      <BottomSheetScrollView role="dialog" aria-modal aria-label={title}>
+        <SheetContent ref={contentRef} onClose={() => close()}>
           {!isTitleHidden && (
             <Text role="heading" variant="heading">
               {title}
             </Text>
           )}
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
+interface SheetContentProps {
+  ref: Ref<View>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Unlike `Sheet`, it is mounted exactly while the sheet is on screen. */
+function SheetContent({ ref, onClose, children }: SheetContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useBackButton(onClose);
+  useTrackOpenSheet();
+
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={BACKDROP_OPACITIES[use(ColorSchemeContext)]}
-      accessibilityLabel={t("common.close")}
-      accessibilityHint=""
-    />
+    <View
+      ref={ref}
+      // The escape gesture reaches only a native ancestor of the focused element.
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      className="gap-4 px-gutter pt-2"
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      {children}
+    </View>
   );
 }
 
