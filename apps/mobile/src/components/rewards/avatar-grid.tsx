@@ -1,29 +1,24 @@
 import { type AvatarId, selectAvatars } from "@fukuro/core/rewards";
 import { clsx } from "clsx";
 import { type ReactElement, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useSelector } from "~/hooks/use-client";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
 
 import { AvatarSheet } from "./avatar-sheet";
 import { AvatarTile } from "./avatar-tile";
 
-/** Above this system text scale, a tile's status no longer fits a third of a small phone. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
-
 export function AvatarGrid(): ReactElement {
   const avatars = useSelector(selectAvatars);
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [openAvatarId, setOpenAvatarId] = useState<AvatarId | null>(null);
   const openAvatar = avatars.find(({ id }) => id === openAvatarId);
 
   return (
     <View className="-m-1 flex-row flex-wrap">
       {avatars.map((avatar) => (
-        <View
-          key={avatar.id}
-          className={clsx("p-1", fontScale > MAX_THREE_COLUMN_FONT_SCALE ? "w-1/2" : "w-1/3")}
-        >
+        <View key={avatar.id} className={clsx("p-1", hasLargeText ? "w-1/2" : "w-1/3")}>
           <AvatarTile avatar={avatar} onPress={() => setOpenAvatarId(avatar.id)} />
         </View>
       ))}

@@ -5,6 +5,7 @@ import { Icon } from "~/components/ui/icon";
 import { ListRow, type ListRowProps } from "~/components/ui/list-row";
 import { SwitchRow } from "~/components/ui/switch-row";
 import { Text } from "~/components/ui/text";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
 import type { Tone } from "~/styles/tokens";
 
 interface SettingsRowProps extends Omit<ListRowProps, "leading" | "trailing"> {
@@ -21,6 +22,7 @@ export function SettingsRow({
   value,
   ...rowProps
 }: SettingsRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       titleWeight="medium"
@@ -30,7 +32,7 @@ export function SettingsRow({
           <Text
             variant="secondary"
             color="foregroundMuted"
-            className="-mr-2 max-w-[35%] text-right"
+            className={hasLargeText ? undefined : "-mr-2 max-w-[35%] text-right"}
           >
             {value}
           </Text>

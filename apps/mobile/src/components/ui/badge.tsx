@@ -18,10 +18,13 @@ interface BadgeProps {
 export function Badge({ label, tone = "accent", icon }: BadgeProps): ReactElement {
   return (
     <View
-      className={clsx("flex-row items-center gap-1 rounded-full px-2 py-1", TINT_CLASS_NAMES[tone])}
+      className={clsx(
+        "shrink flex-row items-center gap-1 rounded-full px-2 py-1",
+        TINT_CLASS_NAMES[tone],
+      )}
     >
       {icon && <Icon icon={icon} size={14} color={tone} />}
-      <Text variant="caption" weight="semibold" color={tone}>
+      <Text variant="caption" weight="semibold" color={tone} className="shrink">
         {label}
       </Text>
     </View>

@@ -3,12 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 
+import { useHasLargeText } from "~/hooks/use-has-large-text";
 import type { ColorToken } from "~/styles/tokens";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
-
-const CONTENT_CLASS_NAME = "min-h-[52px] flex-1 flex-row items-center gap-3 px-4 py-3";
 
 export interface ListRowProps extends Omit<PressableProps, "children" | "className" | "style"> {
   title: string;
@@ -27,6 +26,7 @@ export interface ListRowProps extends Omit<PressableProps, "children" | "classNa
   children?: ReactNode;
 }
 
+/** With large system text, `trailing` and `action` move under the text, which needs the width. */
 export function ListRow({
   title,
   titleWeight = "semibold",
@@ -40,39 +40,50 @@ export function ListRow({
   children,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const lineCount = numberOfLines && (hasLargeText ? 2 * numberOfLines : numberOfLines);
+  const contentClassName = clsx(
+    "min-h-[52px] flex-row items-center gap-3 px-4 py-3",
+    !hasLargeText && "flex-1",
+  );
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text weight={titleWeight} numberOfLines={numberOfLines}>
+        <Text weight={titleWeight} numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
+          <Text variant="secondary" color={subtitleColor} numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {hasLargeText && trailing ? <View className="items-start pt-1">{trailing}</View> : null}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="foregroundSubtle" />}
     </>
   );
 
   return (
-    <View className="flex-row items-center">
+    <View className={clsx(!hasLargeText && "flex-row items-center")}>
       {pressableProps.onPress ? (
         <Pressable
           role="button"
-          className={clsx(CONTENT_CLASS_NAME, "active:opacity-60")}
+          className={clsx(contentClassName, "active:opacity-60")}
           {...pressableProps}
         >
           {content}
         </Pressable>
       ) : (
-        <View className={CONTENT_CLASS_NAME}>{content}</View>
+        <View className={contentClassName}>{content}</View>
       )}
-      {action ? <View className="-ml-1 max-w-[50%] py-1 pr-4">{action}</View> : null}
+      {action ? (
+        <View className={hasLargeText ? "items-end px-4 pb-3" : "-ml-1 max-w-[50%] py-1 pr-4"}>
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
