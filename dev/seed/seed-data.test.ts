@@ -49,7 +49,10 @@ describe("the seed data", () => {
   });
 
   it("has an exam ahead", () => {
-    expect(selectExamCountdown(tables, TODAY)).toMatchObject({ daysLeft: 52, pointsToGo: 85 });
+    expect(selectExamCountdown(tables, TODAY)).toMatchObject({
+      remainingDays: 52,
+      remainingPoints: 85,
+    });
   });
 
   it("has an avatar and a title equipped", () => {

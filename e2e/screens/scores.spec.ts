@@ -58,7 +58,7 @@ test("the graphs that are hardest to draw", async ({ device, page, t, captureScr
   }
 
   await page.getByRole("radio", { name: "TOEIC L&R" }).click();
-  await device.getText(t("scores.exam.daysLeft", { count: 52 })).click();
+  await device.getText(t("scores.exam.remainingDays", { count: 52 })).click();
   await device.getInput(t("scores.exam.targetScore")).fill("450");
   await device.getButton(t("common.save")).click();
   await captureScreen("scores-target-below");
@@ -77,7 +77,7 @@ test("an exam target", async ({ device, page, t, captureScreen }) => {
   await device.getButton(t("common.save")).click();
   await captureScreen("home-exam-countdown");
 
-  await device.getText(t("scores.exam.daysLeft", { count: 10 })).click();
+  await device.getText(t("scores.exam.remainingDays", { count: 10 })).click();
   await captureScreen("exam-target-edit");
 
   await device.restartApp("2038-02-03T12:00:00+09:00");

@@ -25,7 +25,7 @@ describe("the offline banner", () => {
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeVisible();
   });
 
-  test("goes when a retry succeeds", async () => {
+  test("is hidden once a retry succeeds", async () => {
     const services = createFakeServices();
     services.fakeApi.setFailure("network_error");
     await renderApp({ services });

@@ -4,7 +4,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildLog } from "../support/build-log";
 import { pressButton, pressControl, selectSegment, typeText } from "../support/interactions";
-import { createFakeServices, renderApp } from "../support/render-app";
+import { createRejectingServices, renderApp } from "../support/render-app";
 
 const url = "/materials";
 
@@ -27,9 +27,7 @@ test("shows a material's total time and session count", async () => {
 });
 
 test("marks a material that the server rejected", async () => {
-  const services = createFakeServices();
-  services.fakeApi.server.getRejectionCode = ({ entity }) =>
-    entity === "material" ? "invalid" : null;
+  const services = createRejectingServices("material");
 
   await renderApp({ url, tables: buildLog([]), services });
 

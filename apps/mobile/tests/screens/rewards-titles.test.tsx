@@ -1,26 +1,14 @@
-import { encodeChange } from "@fukuro/core/sync";
 import { buildOwnedItem, buildProfile, buildScore, buildTables } from "@fukuro/core/tests";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { receiveChanges } from "../support/accounts";
 import { buildLog } from "../support/build-log";
-import {
-  pressButton,
-  pressButtonImmediately,
-  selectSegment,
-  setAppState,
-} from "../support/interactions";
+import { pressButton, pressButtonImmediately, selectSegment } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
 async function renderTitles(tables) {
   await renderApp({ url: "/rewards", tables });
   await selectSegment("Titles");
-}
-
-/** Adds records to the server as another device would, and resumes the app so that it syncs. */
-async function receiveChanges(services, changes) {
-  await setAppState("background");
-  services.fakeApi.server.accounts[0].changes.push(...changes.map(encodeChange));
-  await setAppState("active");
 }
 
 test("a new learner has 21 titles up next", async () => {
@@ -91,7 +79,7 @@ describe("a title that synced records unlock", () => {
   beforeEach(async () => {
     services = createFakeServices();
     await renderApp({ url: "/rewards", services });
-    await receiveChanges(services, [{ entity: "scoreRecord", record: buildScore() }]);
+    await receiveChanges(services.fakeApi, [{ entity: "scoreRecord", record: buildScore() }]);
   });
 
   test("is celebrated", () => {
@@ -101,7 +89,7 @@ describe("a title that synced records unlock", () => {
   test("is not celebrated again by the next sync", async () => {
     await pressButton("Continue");
 
-    await receiveChanges(services, [{ entity: "scoreRecord", record: buildScore() }]);
+    await receiveChanges(services.fakeApi, [{ entity: "scoreRecord", record: buildScore() }]);
 
     expect(screen.queryByText("New title!")).not.toBeOnTheScreen();
   });
@@ -120,7 +108,7 @@ test("a title that another device has already unlocked is not celebrated", async
   const services = await renderApp({ url: "/rewards" });
   await selectSegment("Titles");
 
-  await receiveChanges(services, [
+  await receiveChanges(services.fakeApi, [
     { entity: "scoreRecord", record: buildScore() },
     { entity: "ownedItem", record: buildOwnedItem({ id: "test-taker" }) },
   ]);

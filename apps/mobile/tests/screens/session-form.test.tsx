@@ -12,7 +12,7 @@ import {
 } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
-async function openNewForm(query = "") {
+async function renderNewForm(query = "") {
   const app = await renderApp({ url: `/session${query}`, tables: buildLog([]) });
   return { ...app, listSessions: () => listLiveRecords(app.getStoredState().tables.studySession) };
 }
@@ -21,7 +21,7 @@ describe("validation", () => {
   test.each(["0", "601", "1.5", ""])(
     "minutes %p get a message and stay as typed",
     async (minutes) => {
-      await openNewForm();
+      await renderNewForm();
       await typeText("Minutes", minutes);
 
       await pressButton("Save");
@@ -32,7 +32,7 @@ describe("validation", () => {
   );
 
   test("a future date gets a message", async () => {
-    await openNewForm("?studyDate=2027-01-10");
+    await renderNewForm("?studyDate=2027-01-10");
 
     await pressButton("Save");
 
@@ -40,7 +40,7 @@ describe("validation", () => {
   });
 
   test("a 41-character name gets a message and stays whole", async () => {
-    await openNewForm();
+    await renderNewForm();
     await pressControl("radio", "New material");
     await typeText("Material name", "a".repeat(41));
 
@@ -51,7 +51,7 @@ describe("validation", () => {
   });
 
   test("a 501-character note gets a message and stays whole", async () => {
-    await openNewForm();
+    await renderNewForm();
     await typeText("What you studied", "a".repeat(501));
 
     await pressButton("Save");
@@ -61,7 +61,7 @@ describe("validation", () => {
   });
 
   test("full-width minutes are saved as a number", async () => {
-    const { listSessions } = await openNewForm();
+    const { listSessions } = await renderNewForm();
     await typeText("Minutes", "４５");
 
     await pressButton("Save");
@@ -72,7 +72,7 @@ describe("validation", () => {
 
 describe("controls", () => {
   test("the plus button steps to the next multiple of five", async () => {
-    await openNewForm("?minutes=12");
+    await renderNewForm("?minutes=12");
 
     await pressButton("5 minutes more");
 
@@ -80,7 +80,7 @@ describe("controls", () => {
   });
 
   test("the date picker jumps to another year and month", async () => {
-    const { listSessions } = await openNewForm();
+    const { listSessions } = await renderNewForm();
     await pressControl("radio", "Pick a date");
     await pressButton("January 2027");
     await pressButton("Previous year");
@@ -93,7 +93,7 @@ describe("controls", () => {
   });
 
   test("the date picker disables future days", async () => {
-    await openNewForm();
+    await renderNewForm();
 
     await pressControl("radio", "Pick a date");
 
@@ -123,7 +123,7 @@ describe("controls", () => {
 
 describe("saving and closing", () => {
   test("a double tap on Save saves once", async () => {
-    const { listSessions } = await openNewForm();
+    const { listSessions } = await renderNewForm();
 
     fireEvent.press(screen.getByRole("button", { name: "Save" }));
     await pressButton("Save");
@@ -132,7 +132,7 @@ describe("saving and closing", () => {
   });
 
   test("a failed write shows a message and keeps the form", async () => {
-    const { storage } = await openNewForm();
+    const { storage } = await renderNewForm();
     await typeText("What you studied", "Unit 4");
     jest.spyOn(console, "error").mockImplementationOnce(() => {});
     storage.failAfterWrites(0);
@@ -144,7 +144,7 @@ describe("saving and closing", () => {
   });
 
   test("an unchanged form closes without a question", async () => {
-    await openNewForm();
+    await renderNewForm();
 
     await pressButton("Close");
 
@@ -152,7 +152,7 @@ describe("saving and closing", () => {
   });
 
   test("Keep editing leaves a changed form as it was", async () => {
-    await openNewForm();
+    await renderNewForm();
     await typeText("What you studied", "Unit 4");
     await pressButton("Close");
 
@@ -162,7 +162,7 @@ describe("saving and closing", () => {
   });
 
   test("Discard closes a changed form", async () => {
-    await openNewForm();
+    await renderNewForm();
     await typeText("What you studied", "Unit 4");
     await pressButton("Close");
 
@@ -173,21 +173,21 @@ describe("saving and closing", () => {
 });
 
 describe("editing", () => {
-  async function openEditForm(studyDate) {
+  async function renderEditForm(studyDate) {
     const tables = buildLog([{ studyDate }]);
     const [session] = listLiveRecords(tables.studySession);
     return renderApp({ url: `/session?id=${session.id}`, tables });
   }
 
   test("lists the five reviews with their states", async () => {
-    await openEditForm("2027-01-08");
+    await renderEditForm("2027-01-08");
 
     expect(screen.getAllByText("Due")).toHaveLength(1);
     expect(screen.getAllByText("Upcoming")).toHaveLength(4);
   });
 
   test("saves a session that a flight has left dated tomorrow", async () => {
-    const { getStoredState } = await openEditForm("2027-01-10");
+    const { getStoredState } = await renderEditForm("2027-01-10");
     await typeText("What you studied", "Edited in Vancouver");
 
     await pressButton("Save");
@@ -198,7 +198,7 @@ describe("editing", () => {
   });
 
   test("Delete removes the session and keeps its coins", async () => {
-    await openEditForm("2027-01-08");
+    await renderEditForm("2027-01-08");
     await pressButton("Delete session");
 
     await pressButton("Delete");
@@ -215,7 +215,7 @@ describe("editing", () => {
 });
 
 test("a new material's name that already exists names the material that gets the session", async () => {
-  await openNewForm();
+  await renderNewForm();
   await pressControl("radio", "New material");
 
   await typeText("Material name", "word book");
@@ -226,7 +226,7 @@ test("a new material's name that already exists names the material that gets the
 });
 
 test("a duration typed with units is saved in minutes", async () => {
-  const { listSessions } = await openNewForm();
+  const { listSessions } = await renderNewForm();
   await typeText("Minutes", "１時間２０分");
 
   await pressButton("Save");
@@ -244,7 +244,7 @@ test("a double tap on the button that opens the form changes no field", async ()
 });
 
 test("asks for a new material after another device deletes the account", async () => {
-  const { fakeApi } = await openNewForm();
+  const { fakeApi } = await renderNewForm();
   fakeApi.server.accounts[0].isDeleted = true;
 
   await resumeApp();

@@ -12,6 +12,8 @@ export const MATERIAL_TYPES = [
   "other",
 ] as const satisfies readonly MaterialType[];
 
+export const DEFAULT_MATERIAL_TYPE: MaterialType = "textbook";
+
 export interface MaterialInput {
   name: string;
   type: MaterialType;

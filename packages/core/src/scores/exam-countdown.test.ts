@@ -20,7 +20,7 @@ describe("selectExamCountdown", () => {
     ["2027-03-14", 0],
     ["2027-03-16", -2],
   ])("on %s has %i days left", (today, expected) => {
-    expect(selectExamCountdown(buildTablesWithTarget(), today)?.daysLeft).toBe(expected);
+    expect(selectExamCountdown(buildTablesWithTarget(), today)?.remainingDays).toBe(expected);
   });
 
   it.each([
@@ -29,13 +29,13 @@ describe("selectExamCountdown", () => {
   ])("after a score of %i has %i points to go", (score, expected) => {
     const tables = buildTablesWithTarget([{ score: 550, takenOn: "2026-03-15" }, { score }]);
 
-    expect(selectExamCountdown(tables, "2027-01-21")?.pointsToGo).toBe(expected);
+    expect(selectExamCountdown(tables, "2027-01-21")?.remainingPoints).toBe(expected);
   });
 
   it("ignores the scores of other tests", () => {
     const tables = buildTablesWithTarget([{ testType: "EIKEN", takenOn: "2027-03-14" }]);
 
-    expect(selectExamCountdown(tables, "2027-03-16")).toMatchObject({ pointsToGo: null });
+    expect(selectExamCountdown(tables, "2027-03-16")).toMatchObject({ remainingPoints: null });
   });
 
   it("ends once the exam's score is recorded", () => {

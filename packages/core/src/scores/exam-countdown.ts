@@ -9,9 +9,9 @@ export interface ExamCountdown {
   /** The `key` of the series whose graph shows the target line. */
   readonly testKey: string;
   /** 0 on the day of the exam. Negative after it, while its score is still to be recorded. */
-  readonly daysLeft: number;
+  readonly remainingDays: number;
   /** From the latest score to the target: 0 once reached, and null without a score. */
-  readonly pointsToGo: number | null;
+  readonly remainingPoints: number | null;
 }
 
 /** Null without a target, and once a score of its test is dated on or after the exam. */
@@ -27,8 +27,8 @@ const buildCountdown = memoize(
   (target: ExamTarget, latestScore: ScoreRecord | undefined, today: LocalDate): ExamCountdown => ({
     target,
     testKey: getTestKey(target),
-    daysLeft: countDaysBetween(today, target.examDate),
-    pointsToGo: latestScore
+    remainingDays: countDaysBetween(today, target.examDate),
+    remainingPoints: latestScore
       ? Math.max(0, subtractScores(target.targetScore, latestScore.score))
       : null,
   }),

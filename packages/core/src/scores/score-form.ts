@@ -56,7 +56,7 @@ export function getNewScoreFormValues(
   testKey?: string,
 ): ScoreFormValues {
   const exam = selectExamCountdown(tables, today);
-  if (exam && exam.daysLeft <= 0 && (!testKey || testKey === exam.testKey)) {
+  if (exam && exam.remainingDays <= 0 && (!testKey || testKey === exam.testKey)) {
     return getScoreFormValues({ ...exam.target, takenOn: exam.target.examDate });
   }
   const test = selectSeriesOrLatest(tables, testKey)?.test ?? exam?.target;

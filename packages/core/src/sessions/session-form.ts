@@ -10,7 +10,7 @@ import {
   validateName,
 } from "../input";
 import type { DateFieldOptions, NumberRange } from "../input";
-import { MATERIAL_TYPES, type MaterialInput } from "../materials";
+import { DEFAULT_MATERIAL_TYPE, MATERIAL_TYPES, type MaterialInput } from "../materials";
 import type { MaterialType, StudySession } from "../records";
 
 export const SESSION_MINUTES_RANGE: NumberRange = { min: 1, max: 600 };
@@ -72,7 +72,7 @@ export function getSessionFormValues(
   return {
     materialId: source.materialId ?? "",
     newMaterialName: "",
-    newMaterialType: "textbook",
+    newMaterialType: DEFAULT_MATERIAL_TYPE,
     studyDate: source.studyDate,
     minutes: source.minutes?.toString() ?? "",
     note: source.note ?? "",

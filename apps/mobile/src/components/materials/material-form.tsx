@@ -1,5 +1,9 @@
 import { saveMaterial } from "@fukuro/core/actions";
-import { createMaterialFormSchema, selectMaterialSummary } from "@fukuro/core/materials";
+import {
+  createMaterialFormSchema,
+  DEFAULT_MATERIAL_TYPE,
+  selectMaterialSummary,
+} from "@fukuro/core/materials";
 import type { Material } from "@fukuro/core/records";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
@@ -30,7 +34,7 @@ export function MaterialForm({ material }: MaterialFormProps): ReactElement {
   const hasSessions = summary !== undefined && summary.sessionCount > 0;
   const form = useForm({
     resolver: zodResolver(createMaterialFormSchema(tables, material?.name)),
-    defaultValues: { name: material?.name ?? "", type: material?.type ?? "textbook" },
+    defaultValues: { name: material?.name ?? "", type: material?.type ?? DEFAULT_MATERIAL_TYPE },
   });
 
   return (

@@ -34,7 +34,7 @@ export function ExamCountdownCard({
 
   return (
     <ListCard>
-      {countdown.daysLeft > 0 ? (
+      {countdown.remainingDays > 0 ? (
         <UpcomingExamRow countdown={countdown} shownTestKey={shownTestKey} />
       ) : (
         <RecordScoreRow countdown={countdown} />
@@ -52,22 +52,25 @@ function UpcomingExamRow({ countdown, shownTestKey }: UpcomingExamRowProps): Rea
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const { formatScore, formatTestName } = useScoreFormatters();
-  const { target, testKey, daysLeft, pointsToGo } = countdown;
+  const { target, testKey, remainingDays, remainingPoints } = countdown;
 
   function getDetail(): string {
     // Under another test's graph, the points to go would seem to belong to that test.
     if (shownTestKey && shownTestKey !== testKey) return formatTestName(target);
-    if (pointsToGo === null) {
+    if (remainingPoints === null) {
       return t("scores.chart.target", { score: formatScore(target, target.targetScore) });
     }
-    if (pointsToGo === 0) return t("scores.exam.reached");
-    return t("scores.exam.pointsToGo", { count: pointsToGo, points: formatNumber(pointsToGo) });
+    if (remainingPoints === 0) return t("scores.exam.reached");
+    return t("scores.exam.remainingPoints", {
+      count: remainingPoints,
+      points: formatNumber(remainingPoints),
+    });
   }
 
   return (
     <ListRow
       leading={<IconTile icon={Flag} tone="coin" />}
-      title={t("scores.exam.daysLeft", { count: daysLeft })}
+      title={t("scores.exam.remainingDays", { count: remainingDays })}
       subtitle={`${formatDate(target.examDate)} · ${getDetail()}`}
       hasChevron
       onPress={() => openExamTargetForm()}
@@ -79,12 +82,12 @@ function RecordScoreRow({ countdown }: { countdown: ExamCountdown }): ReactEleme
   const { t } = useTranslation();
   const { formatTestName } = useScoreFormatters();
   const removeExamTarget = useRemoveExamTarget();
-  const { target, testKey, daysLeft } = countdown;
+  const { target, testKey, remainingDays } = countdown;
 
   return (
     <ListRow
       leading={<IconTile icon={Flag} tone="coin" />}
-      title={daysLeft === 0 ? t("scores.exam.today") : t("scores.exam.over")}
+      title={remainingDays === 0 ? t("scores.exam.today") : t("scores.exam.over")}
       subtitle={t("scores.exam.recordScore", { test: formatTestName(target) })}
       subtitleColor="accent"
       action={

@@ -21,11 +21,13 @@ export function ScoresLinkCard(): ReactElement {
 
   function getSummary(): string {
     const result = latestSeries && formatResult(latestSeries.latest.record);
-    if (!countdown || countdown.daysLeft < 0) return result ?? t("scores.link.empty");
+    if (!countdown || countdown.remainingDays < 0) return result ?? t("scores.link.empty");
 
-    const { target, daysLeft } = countdown;
+    const { target, remainingDays } = countdown;
     const examSummary =
-      daysLeft === 0 ? t("scores.link.examToday") : t("scores.link.examIn", { count: daysLeft });
+      remainingDays === 0
+        ? t("scores.link.examToday")
+        : t("scores.link.examIn", { count: remainingDays });
     return `${result ?? formatTestName(target)} · ${examSummary}`;
   }
 

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { type ReactElement, useId } from "react";
 import { View } from "react-native";
 import { Defs, LinearGradient, Rect, Stop, Svg } from "react-native-svg";
@@ -18,7 +19,7 @@ export function BottomFade({ color, className }: BottomFadeProps): ReactElement 
   const gradientId = useId();
 
   return (
-    <View aria-hidden className={`pointer-events-none absolute inset-x-0 ${className}`}>
+    <View aria-hidden className={clsx("pointer-events-none absolute inset-x-0", className)}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>

@@ -9,8 +9,8 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
   }, []);
 
   return <View style={{ pointerEvents: isEnabled ? "auto" : "none" }}>{children}</View>;

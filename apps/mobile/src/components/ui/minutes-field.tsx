@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { useFormatters } from "~/hooks/use-formatters";
 import { useValidationMessage } from "~/hooks/use-validation-message";
 import { playSelectionHaptic } from "~/lib/haptics";
+import { clampNumber } from "~/lib/numbers";
 import { estimateTextWidth } from "~/lib/text-width";
 import { TYPE_SCALE } from "~/styles/tokens";
 
@@ -45,7 +46,7 @@ export function MinutesField<Values extends FieldValues, Output>({
 
   function setMinutes(nextMinutes: number): void {
     playSelectionHaptic();
-    onChange(String(Math.min(range.max, Math.max(range.min, nextMinutes))));
+    onChange(String(clampNumber(nextMinutes, range.min, range.max)));
   }
 
   return (
