@@ -29,6 +29,14 @@ test("offers no future day or month", async () => {
   expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
 });
 
+test("disables future months in the month picker", async () => {
+  await renderApp({ url });
+
+  await pressButton(/^January 2027/);
+
+  expect(screen.getByRole("radio", { name: "February 2027" })).toBeDisabled();
+});
+
 test("moves to the new month at midnight", async () => {
   await renderApp({ url, now: "2027-01-31T23:59:00+09:00" });
 

@@ -45,6 +45,12 @@ describe("the statistics", () => {
     );
   });
 
+  test("show the session count while the total is under an hour", async () => {
+    await renderProgress(buildStudyLog({ "2027-01-07": 20, "2027-01-08": 25 }));
+
+    expect(screen.getByLabelText("Total study time: 45 min. 2 sessions")).toBeVisible();
+  });
+
   test("show whole hours from 100 hours, beside the exact minutes", async () => {
     const studySession = Array.from({ length: 11 }, () => buildSession({ minutes: 599 }));
 

@@ -28,7 +28,7 @@ export function MonthPicker({
   const [year, setYear] = useState(getYear(month));
   const options = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
     addMonths(`${year}-01`, index),
-  ).filter((option) => minMonth <= option && option <= maxMonth);
+  );
 
   return (
     <View className="gap-2">
@@ -46,13 +46,14 @@ export function MonthPicker({
           onPress: () => setYear(year + 1),
         }}
       />
-      <View className="-mx-1 min-h-44 flex-row flex-wrap content-start">
+      <View className="-mx-1 flex-row flex-wrap">
         {options.map((option) => (
           <View key={option} className="w-1/3 px-1">
             <Chip
               label={formatMonth(option)}
               aria-label={formatYearMonth(option)}
               isSelected={option === month}
+              disabled={option < minMonth || option > maxMonth}
               onPress={() => onMonthChange(option)}
             />
           </View>

@@ -29,7 +29,7 @@ export function StatGrid(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateRange, formatDuration } = useFormatters();
   const today = useToday();
-  const { totalMinutes, recordedDayCount } = useSelector(selectStudyTotals);
+  const { totalMinutes, sessionCount, recordedDayCount } = useSelector(selectStudyTotals);
   const recentDayCount = useSelector(selectRecentRecordedDayCount, today);
   const currentStreak = useSelector(selectCurrentStreak, today);
   const bestStreak = useSelector(selectBestStreak);
@@ -40,7 +40,11 @@ export function StatGrid(): ReactElement {
         <StatCard
           label={t("progress.stats.totalTime")}
           value={formatDuration(truncateLongTotal(totalMinutes))}
-          detail={t("progress.minutes", { count: totalMinutes })}
+          detail={
+            totalMinutes < MINUTES_PER_HOUR
+              ? t("progress.sessions", { count: sessionCount })
+              : t("progress.minutes", { count: totalMinutes })
+          }
         />
         <StatCard
           label={t("progress.stats.recordedDays")}

@@ -21,6 +21,7 @@ const getChipClassName = cva(
         selected: "border-foreground bg-foreground",
       },
       isCompact: { true: "px-1", false: "px-[13px]" },
+      disabled: { true: "opacity-30" },
     },
   },
 );
@@ -39,6 +40,7 @@ interface ChipProps {
   /** Drops the side padding, for chips that share a row's width equally. */
   isCompact?: boolean;
   hasChevron?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -65,7 +67,11 @@ export function Chip({
       {...props}
     >
       <View
-        className={getChipClassName({ appearance: isSelected ? "selected" : variant, isCompact })}
+        className={getChipClassName({
+          appearance: isSelected ? "selected" : variant,
+          isCompact,
+          disabled: props.disabled,
+        })}
       >
         {icon && <Icon icon={icon} size={16} color={isSelected ? "background" : tone} />}
         <Text
