@@ -11,6 +11,9 @@ jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 
+// jest-expo has no mock of the Android haptics function.
+jest.mock("expo-haptics");
+
 jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   ...jest.requireActual("./bottom-sheet-mock"),
