@@ -3,14 +3,12 @@ import { selectLogDay } from "@fukuro/core/sessions";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { SessionRow } from "~/components/log/session-row";
 import { openSessionForm } from "~/components/sessions/session-route";
 import { Button } from "~/components/ui/button";
 import { ListCard } from "~/components/ui/list-card";
 import { Sheet, useSheet } from "~/components/ui/sheet";
-import { Text } from "~/components/ui/text";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
 import { useToday } from "~/hooks/use-today";
@@ -26,23 +24,15 @@ export function DaySessionsSheet({ date, onDismiss }: DaySessionsSheetProps): Re
   const today = useToday();
   const sheet = useSheet(onDismiss);
   const day = useSelector(selectLogDay, date);
-  const title = formatLongDate(date);
+  const subtitle = day
+    ? t("progress.day.summary", {
+        count: day.entries.length,
+        duration: formatDuration(day.totalMinutes),
+      })
+    : t("progress.day.empty");
 
   return (
-    <Sheet controller={sheet} title={title} isTitleHidden>
-      <View className="gap-0.5">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="secondary" color="foregroundMuted">
-          {day
-            ? t("progress.day.summary", {
-                count: day.entries.length,
-                duration: formatDuration(day.totalMinutes),
-              })
-            : t("progress.day.empty")}
-        </Text>
-      </View>
+    <Sheet controller={sheet} title={formatLongDate(date)} subtitle={subtitle}>
       {day && (
         <ListCard surface="muted">
           {day.entries.map((entry) => (

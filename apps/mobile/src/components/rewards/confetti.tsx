@@ -13,8 +13,8 @@ import { FILL_COLORS } from "~/styles/tones";
 
 const BURST_CONFIG = { duration: 700, easing: Easing.out(Easing.exp) };
 
-/** Each particle's final offset from the center, in points, and its final rotation. */
-const PARTICLES = [
+/** Each piece's final offset from the center, in points, and its final rotation. */
+const PIECES = [
   { x: -78, y: -70, degrees: -220, tone: "coin", className: "h-3.5 w-1.5 rounded-sm" },
   { x: -126, y: -56, degrees: -160, tone: "info", className: "size-2 rounded-sm" },
   { x: -98, y: -30, degrees: 0, tone: "danger", className: "size-2 rounded-full" },
@@ -38,16 +38,23 @@ export function Confetti(): ReactElement {
 
   return (
     <View aria-hidden className="absolute inset-0 items-center justify-center">
-      {PARTICLES.map((particle, index) => (
-        <Particle key={index} {...particle} progress={progress} />
+      {PIECES.map((piece, index) => (
+        <ConfettiPiece key={index} {...piece} progress={progress} />
       ))}
     </View>
   );
 }
 
-type ParticleProps = (typeof PARTICLES)[number] & { progress: SharedValue<number> };
+type ConfettiPieceProps = (typeof PIECES)[number] & { progress: SharedValue<number> };
 
-function Particle({ x, y, degrees, tone, className, progress }: ParticleProps): ReactElement {
+function ConfettiPiece({
+  x,
+  y,
+  degrees,
+  tone,
+  className,
+  progress,
+}: ConfettiPieceProps): ReactElement {
   const backgroundColor = useColors()[FILL_COLORS[tone]];
   const style = useAnimatedStyle(() => ({
     transform: [

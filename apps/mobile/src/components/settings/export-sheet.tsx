@@ -14,7 +14,6 @@ import { IconTile } from "~/components/ui/icon-tile";
 import { ListCard } from "~/components/ui/list-card";
 import { ListRow } from "~/components/ui/list-row";
 import { Sheet, useSheet } from "~/components/ui/sheet";
-import { Text } from "~/components/ui/text";
 import { useClient } from "~/hooks/use-client";
 import { useColors } from "~/hooks/use-colors";
 import { useRequestErrorMessage } from "~/hooks/use-request-error-message";
@@ -44,10 +43,11 @@ export function ExportSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
   }
 
   return (
-    <Sheet controller={sheet} title={t("settings.export.title")}>
-      <Text variant="secondary" color="foregroundMuted" className="-mt-3">
-        {t("settings.export.description")}
-      </Text>
+    <Sheet
+      controller={sheet}
+      title={t("settings.export.title")}
+      subtitle={t("settings.export.description")}
+    >
       <ListCard surface="muted">
         {DATASETS.map(({ dataset, icon, tone }) => (
           <ListRow

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/button";
 import { Sheet, useSheet } from "~/components/ui/sheet";
-import { Text } from "~/components/ui/text";
 
 import { TimePicker } from "./time-picker";
 
@@ -23,10 +22,11 @@ export function ReminderTimeSheet({
   const [time, setTime] = useState(initialTime);
 
   return (
-    <Sheet controller={sheet} title={t("settings.reminderTime.title")}>
-      <Text variant="secondary" color="foregroundMuted" className="-mt-3">
-        {t("settings.reminderTime.description")}
-      </Text>
+    <Sheet
+      controller={sheet}
+      title={t("settings.reminderTime.title")}
+      subtitle={t("settings.reminderTime.description")}
+    >
       <TimePicker value={time} onChange={setTime} />
       <Button
         label={t("common.save")}

@@ -59,6 +59,8 @@ interface SheetProps {
   controller: SheetController;
   /** The accessible name, and the visible heading unless `isTitleHidden` is set. */
   title: string;
+  /** Shown under the visible heading. */
+  subtitle?: string;
   isTitleHidden?: boolean;
   children: ReactNode;
 }
@@ -66,6 +68,7 @@ interface SheetProps {
 export function Sheet({
   controller,
   title,
+  subtitle,
   isTitleHidden = false,
   children,
 }: SheetProps): ReactElement {
@@ -110,9 +113,16 @@ export function Sheet({
       <BottomSheetScrollView role="dialog" aria-modal aria-label={title}>
         <SheetContent ref={contentRef} onClose={() => close()}>
           {!isTitleHidden && (
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <View className="gap-1">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" color="foregroundMuted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
           )}
           {children}
         </SheetContent>
