@@ -13,6 +13,7 @@ import { ScalePressable } from "~/components/ui/scale-pressable";
 import { Text } from "~/components/ui/text";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
+import { useIsCompact } from "~/hooks/use-is-compact";
 import { useToday } from "~/hooks/use-today";
 
 import { WeekHeatmap } from "./week-heatmap";
@@ -20,6 +21,7 @@ import { WeekHeatmap } from "./week-heatmap";
 export function TodayCard(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
+  const isCompact = useIsCompact();
   const { sessionCount } = useSelector(selectStudyTotals);
   const { minutes, goalMinutes, remainingMinutes, ratio, percent, isReached } = useSelector(
     selectDailyGoalProgress,
@@ -51,7 +53,7 @@ export function TodayCard(): ReactElement {
           aria-label={t("home.goal.ringLabel", { duration: formatDuration(goalMinutes), percent })}
           onPress={() => router.navigate("/daily-goal")}
         >
-          <ProgressRing progress={ratio} size={80} strokeWidth={9}>
+          <ProgressRing progress={ratio} size={isCompact ? 68 : 80} strokeWidth={isCompact ? 7 : 9}>
             {isReached ? (
               <Icon icon={Check} size={28} color="accent" />
             ) : (

@@ -7,6 +7,7 @@ import { NotBackedUpMark } from "~/components/shell/not-backed-up-mark";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Text } from "~/components/ui/text";
+import { useIsCompact } from "~/hooks/use-is-compact";
 
 interface SessionRowProps {
   entry: LogEntry;
@@ -15,6 +16,7 @@ interface SessionRowProps {
 
 export function SessionRow({ entry, onPress }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { material, session } = entry;
 
   return (
@@ -22,7 +24,7 @@ export function SessionRow({ entry, onPress }: SessionRowProps): ReactElement {
       title={material.name}
       subtitle={session.note}
       numberOfLines={1}
-      leading={<IconTile {...MATERIAL_APPEARANCE[material.type]} />}
+      leading={!isCompact && <IconTile {...MATERIAL_APPEARANCE[material.type]} />}
       trailing={
         <Text weight="semibold" isTabular>
           {session.minutes}

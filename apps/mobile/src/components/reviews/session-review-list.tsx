@@ -9,6 +9,7 @@ import { ListRow } from "~/components/ui/list-row";
 import { Text } from "~/components/ui/text";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
+import { useIsCompact } from "~/hooks/use-is-compact";
 import { useToday } from "~/hooks/use-today";
 import type { Tone } from "~/styles/tokens";
 
@@ -22,6 +23,7 @@ const STATE_TONES: Record<ReviewState, Tone> = {
 export function SessionReviewList({ sessionId }: { sessionId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDayLabel } = useFormatters();
+  const isCompact = useIsCompact();
   const reviews = useSelector(selectSessionReviews, sessionId, useToday());
   if (reviews.length === 0) return null;
 
@@ -34,7 +36,11 @@ export function SessionReviewList({ sessionId }: { sessionId: string }): ReactEl
             title={formatDayLabel(task.dueDate)}
             titleWeight="medium"
             leading={
-              <Text variant="secondary" color="foregroundSubtle" isTabular>
+              <Text
+                variant={isCompact ? "caption" : "secondary"}
+                color="foregroundSubtle"
+                isTabular
+              >
                 {t("reviews.stage", { stage: task.stage })}
               </Text>
             }

@@ -20,7 +20,7 @@ const getChipClassName = cva(
         dashed: "border-dashed border-foregroundSubtle",
         selected: "border-foreground bg-foreground",
       },
-      isCompact: { true: "px-1", false: "px-[13px]" },
+      isCompact: { true: "px-1", false: "px-2.5 min-[340px]:px-[13px]" },
       disabled: { true: "opacity-30" },
     },
   },
