@@ -80,3 +80,14 @@ test("a recent material is logged again in two taps", async ({ device }) => {
     { minutes: 12 },
   ]);
 });
+
+test("Log renders no more rows after a form has covered it", async ({ device, page }) => {
+  await device.launchApp({ sessions: 200, path: "/log" });
+  await device.getText("Yesterday").waitFor();
+
+  await device.getButton("Add study").click();
+  await device.getButton("Close").click();
+
+  await device.getText("Yesterday").waitFor();
+  expect(await page.getByRole("button").count()).toBeLessThan(100);
+});

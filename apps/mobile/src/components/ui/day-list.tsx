@@ -5,7 +5,8 @@ import {
   type FlashListRef,
   useFlashListContext,
 } from "@shopify/flash-list";
-import type { ComponentPropsWithRef, ReactElement, Ref } from "react";
+import { type ComponentPropsWithRef, type ReactElement, type Ref, useState } from "react";
+import { Freeze } from "react-freeze";
 import { View } from "react-native";
 
 interface DayListProps<Day> extends FlashListProps<Day> {
@@ -14,14 +15,24 @@ interface DayListProps<Day> extends FlashListProps<Day> {
 
 /** A virtualized list with one item for each date. */
 export function DayList<Day extends { date: LocalDate }>(props: DayListProps<Day>): ReactElement {
+  // Under `display: none` every item measures 0, so FlashList would find room for all of them.
+  const [isHidden, setIsHidden] = useState(false);
+
   return (
-    <FlashList
-      keyExtractor={(day) => day.date}
-      CellRendererComponent={DayListCell}
-      // By default the list holds its position, which would hide a day added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...props}
-    />
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setIsHidden(nativeEvent.layout.width === 0)}
+    >
+      <Freeze freeze={isHidden}>
+        <FlashList
+          keyExtractor={(day) => day.date}
+          CellRendererComponent={DayListCell}
+          // By default the list holds its position, which would hide a day added at the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...props}
+        />
+      </Freeze>
+    </View>
   );
 }
 
