@@ -1,3 +1,4 @@
+import { applyChanges } from "../records";
 import {
   buildMaterial,
   buildReviewLog,
@@ -17,6 +18,17 @@ describe("selectDueReviews", () => {
     expect(selectDueReviews(tables, "2027-01-09").dueToday).toMatchObject([
       { task: { stage: 1 }, session: { note: "Unit 3" }, material: { name: "Word Book" } },
     ]);
+  });
+
+  it("returns the same review after a change to another session", () => {
+    const before = buildReviewLog([{ dueDate: "2027-01-09" }]);
+    const [review] = selectDueReviews(before, "2027-01-09").dueToday;
+
+    const after = applyChanges(before, [
+      { entity: "studySession", record: buildSession({ id: "other" }) },
+    ]);
+
+    expect(selectDueReviews(after, "2027-01-09").dueToday).toContain(review);
   });
 
   it("keeps a task overdue for six days", () => {

@@ -64,6 +64,15 @@ const filterTasksFromDate = memoize(
     partition.filter((task) => task.dueDate >= startDate && isLive(task)),
 );
 
+/** An unchanged review keeps its identity, so its row does not render again. */
+const createReview = memoize(
+  (task: ReviewTask, session: StudySession, material: Material): Review => ({
+    task,
+    session,
+    material,
+  }),
+);
+
 const joinReviews = memoize(
   (
     tasks: Table<ReviewTask>,
@@ -76,7 +85,7 @@ const joinReviews = memoize(
       .flatMap((task) => {
         const session = findLiveRecord({ studySession: sessions }, "studySession", task.sessionId);
         const material = session && materialsById.get(session.materialId);
-        return material ? { task, session, material } : [];
+        return material ? createReview(task, session, material) : [];
       }),
 );
 

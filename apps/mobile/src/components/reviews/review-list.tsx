@@ -28,9 +28,9 @@ export function ReviewList({ reviews, controls }: ReviewListProps): ReactElement
             <ReviewRow
               review={review}
               isCompleted={controls.completedTaskIds.includes(review.task.id)}
-              onPress={() => setOpenReview(review)}
-              onComplete={() => controls.onComplete(review)}
-              onSkip={() => controls.onSkip([review])}
+              onPress={setOpenReview}
+              onComplete={controls.onComplete}
+              onSkip={controls.onSkip}
             />
           </Animated.View>
         ))}

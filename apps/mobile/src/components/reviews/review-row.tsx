@@ -2,7 +2,7 @@ import type { Review } from "@fukuro/core/reviews";
 import { REVIEW_COINS } from "@fukuro/core/rewards";
 import Check from "lucide-react-native/icons/check";
 import SkipForward from "lucide-react-native/icons/skip-forward";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,16 +17,16 @@ import { useFormatters } from "~/hooks/use-formatters";
 import { useIsCompact } from "~/hooks/use-is-compact";
 
 import { ReviewStage } from "./review-stage";
+import type { ReviewControls } from "./use-due-reviews";
 
-interface ReviewRowProps {
+interface ReviewRowProps extends Pick<ReviewControls, "onComplete" | "onSkip"> {
   review: Review;
   isCompleted: boolean;
-  onPress: () => void;
-  onComplete: () => void;
-  onSkip: () => void;
+  onPress: (review: Review) => void;
 }
 
-export function ReviewRow({
+/** Memoized, so that Done renders one row, however many are due. */
+export const ReviewRow = memo(function ReviewRow({
   review,
   isCompleted,
   onPress,
@@ -39,13 +39,18 @@ export function ReviewRow({
   const { material, session } = review;
 
   return (
-    <SwipeRow label={t("reviews.skip")} icon={SkipForward} tone="foregroundMuted" onSwipe={onSkip}>
+    <SwipeRow
+      label={t("reviews.skip")}
+      icon={SkipForward}
+      tone="foregroundMuted"
+      onSwipe={() => onSkip([review])}
+    >
       <ListRow
         title={material.name}
         subtitle={session.note || formatDuration(session.minutes)}
         numberOfLines={1}
         leading={!isCompact && <IconTile {...MATERIAL_APPEARANCE[material.type]} />}
-        onPress={onPress}
+        onPress={() => onPress(review)}
         action={
           isCompleted ? (
             <CompletedMark />
@@ -55,7 +60,7 @@ export function ReviewRow({
               aria-label={t("reviews.doneLabel", { material: material.name })}
               variant="secondary"
               shape="pill"
-              onPress={onComplete}
+              onPress={() => onComplete(review)}
             />
           )
         }
@@ -64,7 +69,7 @@ export function ReviewRow({
       </ListRow>
     </SwipeRow>
   );
-}
+});
 
 function CompletedMark(): ReactElement {
   return (

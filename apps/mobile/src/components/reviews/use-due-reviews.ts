@@ -1,13 +1,13 @@
 import { completeReview, skipReviews, unskipReviews } from "@fukuro/core/actions";
 import { type DueReviews, type Review, selectDueReviews } from "@fukuro/core/reviews";
 import SkipForward from "lucide-react-native/icons/skip-forward";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
 import { useStoreActions } from "~/components/shell/use-store-actions";
 import { showToast } from "~/components/ui/toast";
-import { useSelector } from "~/hooks/use-client";
+import { useClient, useSelector } from "~/hooks/use-client";
 import { useToday } from "~/hooks/use-today";
 import { playSuccessHaptic } from "~/lib/haptics";
 
@@ -32,7 +32,9 @@ interface DueReviewsSnapshot {
 export function useDueReviews(): DueReviews & { controls: ReviewControls } {
   const { t } = useTranslation();
   const { dispatch } = useStoreActions();
-  const currentDueReviews = useSelector(selectDueReviews, useToday());
+  const { store } = useClient();
+  const today = useToday();
+  const currentDueReviews = useSelector(selectDueReviews, today);
   const [snapshot, setSnapshot] = useState<DueReviewsSnapshot | null>(null);
   const { dueReviews, completedTaskIds } = snapshot ?? {
     dueReviews: currentDueReviews,
@@ -45,23 +47,33 @@ export function useDueReviews(): DueReviews & { controls: ReviewControls } {
     return () => clearTimeout(timer);
   }, [snapshot]);
 
-  function handleComplete({ task }: Review): void {
-    if (!dispatch(completeReview, { taskId: task.id }).isSaved) return;
-    setSnapshot({ dueReviews, completedTaskIds: [...completedTaskIds, task.id] });
-    playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(t("reviews.completed"));
-  }
+  const handleComplete = useCallback(
+    ({ task }: Review) => {
+      const previousDueReviews = selectDueReviews(store.getState().tables, today);
+      if (!dispatch(completeReview, { taskId: task.id }).isSaved) return;
+      setSnapshot((current) => ({
+        dueReviews: current?.dueReviews ?? previousDueReviews,
+        completedTaskIds: [...(current?.completedTaskIds ?? []), task.id],
+      }));
+      playSuccessHaptic();
+      AccessibilityInfo.announceForAccessibility(t("reviews.completed"));
+    },
+    [dispatch, store, t, today],
+  );
 
-  function handleSkip(reviews: readonly Review[]): void {
-    const outcome = dispatch(skipReviews, { taskIds: reviews.map(({ task }) => task.id) });
-    if (!outcome.isSaved || outcome.result.taskIds.length === 0) return;
-    showToast({
-      icon: SkipForward,
-      tone: "foregroundMuted",
-      title: t("reviews.skipped", { count: outcome.result.taskIds.length }),
-      action: { label: t("common.undo"), onPress: () => dispatch(unskipReviews, outcome.result) },
-    });
-  }
+  const handleSkip = useCallback(
+    (reviews: readonly Review[]) => {
+      const outcome = dispatch(skipReviews, { taskIds: reviews.map(({ task }) => task.id) });
+      if (!outcome.isSaved || outcome.result.taskIds.length === 0) return;
+      showToast({
+        icon: SkipForward,
+        tone: "foregroundMuted",
+        title: t("reviews.skipped", { count: outcome.result.taskIds.length }),
+        action: { label: t("common.undo"), onPress: () => dispatch(unskipReviews, outcome.result) },
+      });
+    },
+    [dispatch, t],
+  );
 
   return {
     ...dueReviews,
