@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { EmptyLog } from "~/components/log/empty-log";
 import { LogHeader } from "~/components/log/log-header";
@@ -13,6 +13,8 @@ import { Screen } from "~/components/ui/screen";
 export default function LogRoute(): ReactElement {
   const { materials, materialId, setMaterialId } = useMaterialFilter();
   const [query, setQuery] = useState("");
+  // The search field shows a keystroke before the list is filtered.
+  const deferredQuery = useDeferredValue(query);
   const hasSessions = materials.length > 0;
 
   return (
@@ -22,7 +24,7 @@ export default function LogRoute(): ReactElement {
       {hasSessions ? (
         <>
           <MaterialFilter materials={materials} materialId={materialId} onChange={setMaterialId} />
-          <LogList materialId={materialId} query={query} onMaterialChange={setMaterialId} />
+          <LogList materialId={materialId} query={deferredQuery} onMaterialChange={setMaterialId} />
           <FloatingButtons>
             <AddSessionButton materialId={materialId ?? undefined} />
           </FloatingButtons>

@@ -2,7 +2,7 @@ import { deleteSession } from "@fukuro/core/actions";
 import type { StudySession } from "@fukuro/core/records";
 import { type LogDay, selectLogDays } from "@fukuro/core/sessions";
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { DeleteSessionSheet } from "~/components/sessions/delete-session-sheet";
@@ -23,7 +23,12 @@ interface LogListProps {
   onMaterialChange: (materialId: string | null) => void;
 }
 
-export function LogList({ materialId, query, onMaterialChange }: LogListProps): ReactElement {
+/** Memoized, so that it renders only once a deferred `query` has changed. */
+export const LogList = memo(function LogList({
+  materialId,
+  query,
+  onMaterialChange,
+}: LogListProps): ReactElement {
   const { dispatch } = useStoreActions();
   const refreshControl = useSyncRefreshControl();
   const days = useSelector(selectLogDays, materialId, query);
@@ -65,4 +70,4 @@ export function LogList({ materialId, query, onMaterialChange }: LogListProps): 
       )}
     </>
   );
-}
+});
