@@ -1,5 +1,5 @@
 import { buildCoinEntry, buildTables } from "../tests";
-import { selectCoinHistory } from "./coin-history";
+import { selectCoinHistory, summarizeCoinDay } from "./coin-history";
 
 describe("selectCoinHistory", () => {
   const tables = buildTables({
@@ -13,15 +13,17 @@ describe("selectCoinHistory", () => {
     ],
   });
 
+  const days = selectCoinHistory(tables).map((day) => ({ ...day, ...summarizeCoinDay(day) }));
+
   it("nets each day, newest first", () => {
-    expect(selectCoinHistory(tables)).toMatchObject([
+    expect(days).toMatchObject([
       { date: "2027-01-09", netAmount: -60 },
       { date: "2027-01-08", netAmount: 100 },
     ]);
   });
 
   it("merges a day's rewards by reason, and keeps purchases apart", () => {
-    expect(selectCoinHistory(tables)[0]?.items).toMatchObject([
+    expect(days[0]?.items).toMatchObject([
       { reason: "purchase", entryCount: 1, amount: -50, avatarId: "cat" },
       { reason: "purchase", entryCount: 1, amount: -30, avatarId: "chick" },
       { reason: "review", entryCount: 2, amount: 10, avatarId: null },

@@ -15,6 +15,10 @@ export interface CoinHistoryItem {
 
 export interface CoinHistoryDay {
   readonly date: LocalDate;
+  readonly entries: readonly CoinEntry[];
+}
+
+interface CoinDaySummary {
   /** Earnings minus purchases. */
   readonly netAmount: number;
   /** Purchases, then reviews, then sessions. */
@@ -28,18 +32,19 @@ export function selectCoinHistory(tables: Tables): readonly CoinHistoryDay[] {
 
 const buildHistory = memoize((table: Table<CoinEntry>): CoinHistoryDay[] => {
   const entriesByDate = groupBy(listRecords(table), (entry) => entry.earnedOn);
-  const days = Array.from(entriesByDate, ([date, entries]) => buildDay(date, entries));
+  const days = Array.from(entriesByDate, ([date, entries]) => ({ date, entries }));
   return days.sort((left, right) => compareStrings(right.date, left.date));
 });
 
-function buildDay(date: LocalDate, dayEntries: readonly CoinEntry[]): CoinHistoryDay {
-  const entriesByKey = groupBy(dayEntries, ({ id, reason }) =>
+/** Apart from the selector, so that only the days on screen are summarized. */
+export function summarizeCoinDay(day: CoinHistoryDay): CoinDaySummary {
+  const entriesByKey = groupBy(day.entries, ({ id, reason }) =>
     reason === "purchase" ? id : reason,
   );
   const items = [...entriesByKey]
     .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
     .map(([, entries]) => buildItem(entries));
-  return { date, items, netAmount: sumBy(items, (item) => item.amount) };
+  return { items, netAmount: sumBy(items, (item) => item.amount) };
 }
 
 function buildItem(entries: readonly [CoinEntry, ...CoinEntry[]]): CoinHistoryItem {

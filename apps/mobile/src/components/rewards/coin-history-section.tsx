@@ -1,5 +1,5 @@
 import type { CoinReason } from "@fukuro/core/records";
-import type { CoinHistoryDay, CoinHistoryItem } from "@fukuro/core/rewards";
+import { type CoinHistoryDay, type CoinHistoryItem, summarizeCoinDay } from "@fukuro/core/rewards";
 import type { LucideIcon } from "lucide-react-native";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Gift from "lucide-react-native/icons/gift";
@@ -27,13 +27,14 @@ const REASON_APPEARANCE: Record<CoinReason, { icon: LucideIcon; tone: Tone }> = 
 
 export function CoinHistorySection({ day }: { day: CoinHistoryDay }): ReactElement {
   const { formatDayLabel, formatSignedNumber } = useFormatters();
+  const { items, netAmount } = summarizeCoinDay(day);
 
   return (
     <View className="px-gutter pb-3">
-      <Section title={formatDayLabel(day.date)} detail={formatSignedNumber(day.netAmount)}>
+      <Section title={formatDayLabel(day.date)} detail={formatSignedNumber(netAmount)}>
         <ListCard>
           {/* With index keys, FlashList reuses the rows when it recycles this section. */}
-          {day.items.map((item, index) => (
+          {items.map((item, index) => (
             <CoinHistoryRow key={index} item={item} />
           ))}
         </ListCard>
