@@ -2,8 +2,8 @@ import type { RecordChange, Tables } from "@fukuro/core/records";
 import { listAllChanges } from "@fukuro/core/store";
 import { encodeChange } from "@fukuro/core/sync";
 
-import type { FakeApi } from "../../../../dev/fakes/fake-api";
 import { pressButton, resumeApp, typeText } from "./interactions";
+import type { FakeApi } from "../../../../dev/fakes/fake-api";
 
 export const EMAIL = "learner@example.com";
 

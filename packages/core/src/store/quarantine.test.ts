@@ -1,5 +1,5 @@
-import { createSyncedDevice, createTestDevice, listSessions } from "../client/tests/test-device";
 import { quarantineStoredData } from "./quarantine";
+import { createSyncedDevice, createTestDevice, listSessions } from "../client/tests/test-device";
 
 /** Makes the value of `key` unreadable, quarantines the storage and relaunches the device. */
 async function relaunchAfterQuarantine(key = "account") {

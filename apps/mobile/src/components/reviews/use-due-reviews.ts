@@ -43,8 +43,8 @@ export function useDueReviews(): DueReviews & { controls: ReviewControls } {
 
   useEffect(() => {
     if (!snapshot) return;
-    const timer = setTimeout(() => setSnapshot(null), ROW_REMOVAL_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setSnapshot(null), ROW_REMOVAL_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [snapshot]);
 
   const handleComplete = useCallback(
