@@ -48,6 +48,8 @@ export function ToastHost(): ReactElement {
   const offset = useSafeAreaInsets().bottom + clearance;
   return (
     <Toaster
+      // A toast that outlasts its screen appears at the new offset instead of sliding there.
+      key={clearance}
       position="bottom-center"
       visibleToasts={1}
       offset={offset}
