@@ -10,7 +10,7 @@ const SELECTION_ALPHA_HEX = Platform.OS === "android" ? "55" : "ff";
 
 export interface TextInputProps extends Omit<ComponentProps<typeof NativeTextInput>, "style"> {
   ref?: Ref<NativeTextInput>;
-  variant?: "body" | "hero";
+  variant?: "body" | "heading" | "hero";
   width?: number;
 }
 
