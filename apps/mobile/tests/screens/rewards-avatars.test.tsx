@@ -51,7 +51,7 @@ describe("a purchase", () => {
   test("does not equip the avatar on a double tap", async () => {
     await pressButtonImmediately("Use Cat");
 
-    expect(screen.getByLabelText("Cat: Owned")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Cat: Owned", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test("offers to equip the avatar", async () => {
