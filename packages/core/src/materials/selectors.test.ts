@@ -99,6 +99,20 @@ describe("selectStudiedMaterials", () => {
   });
 });
 
+describe("selectRecentMaterials", () => {
+  it("keeps the six last studied materials", () => {
+    const ids = ["1", "2", "3", "4", "5", "6", "7"];
+    const tables = buildTables({
+      material: ids.map((id) => buildMaterial({ id })),
+      studySession: ids.map((id) => buildSession({ materialId: id, studyDate: `2027-01-0${id}` })),
+    });
+
+    const recentIds = selectRecentMaterials(tables).map(({ material }) => material.id);
+
+    expect(recentIds).toEqual(["7", "6", "5", "4", "3", "2"]);
+  });
+});
+
 describe("a recent material's last session", () => {
   it("is the last saved one of the latest study date", () => {
     const tables = buildTables({
