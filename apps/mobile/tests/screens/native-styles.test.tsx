@@ -52,6 +52,6 @@ test("a focused input has the accent border", async () => {
   fireEvent(screen.getByLabelText("Material name"), "focus");
 
   expect(screen.getByLabelText("Material name")).toHaveStyle({
-    borderColor: "rgba(91, 75, 219, 1)",
+    borderColor: "rgba(86, 69, 214, 1)",
   });
 });
