@@ -231,3 +231,14 @@ describe("changing the address", () => {
     );
   });
 });
+
+test("Change email starts empty right after a registration", async () => {
+  const { fakeApi } = await renderApp({ url: "/settings" });
+  await pressButton(/^Register email/);
+  await requestCode();
+  await enterCode(fakeApi.getLastCode());
+
+  await pressButton(/^Change email/);
+
+  expect(screen.getByLabelText("Email address")).toHaveDisplayValue("");
+});

@@ -7,7 +7,7 @@ import { useServices } from "~/hooks/use-services";
 
 /** The server refuses another code for this long. */
 const RESEND_COOLDOWN_MS = 30_000;
-const SENT_CODE_QUERY_KEY = ["sentCode"];
+export const SENT_CODE_QUERY_KEY = ["sentCode"];
 
 /** The operation that the emailed code authorizes. */
 export type CodePurpose = "register" | "change" | "restore";

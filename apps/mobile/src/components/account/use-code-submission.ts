@@ -1,5 +1,5 @@
 import { type EmailCode, hasErrorCode } from "@fukuro/core/api";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -11,7 +11,7 @@ import { useClient } from "~/hooks/use-client";
 import { playSuccessHaptic } from "~/lib/haptics";
 import { openHome } from "~/lib/navigation";
 
-import type { CodePurpose } from "./use-code-request";
+import { type CodePurpose, SENT_CODE_QUERY_KEY } from "./use-code-request";
 
 interface CodeSubmission {
   /** The address has another account, so the same code now restores that account. */
@@ -27,10 +27,12 @@ interface CodeSubmission {
 export function useCodeSubmission(purpose: CodePurpose): CodeSubmission {
   const { t } = useTranslation();
   const { account } = useClient();
+  const queryClient = useQueryClient();
   const [isEmailInUse, setIsEmailInUse] = useState(false);
   const isRestore = purpose === "restore" || isEmailInUse;
   const { mutate, reset, variables, error, isPending, isSuccess } = useMutation({
     mutationFn: isRestore ? account.restore : account.verifyEmail,
+    onSuccess: () => queryClient.removeQueries({ queryKey: SENT_CODE_QUERY_KEY }),
     onError(requestError) {
       if (hasErrorCode(requestError, "email_in_use")) setIsEmailInUse(true);
     },
