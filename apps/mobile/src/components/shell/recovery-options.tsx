@@ -71,13 +71,15 @@ function BackupConfirmation({ onQuarantined, onCancel }: BackupConfirmationProps
       title={t("shell.recovery.backup.title")}
       message={t("shell.recovery.backup.message")}
     >
-      <DoubleTapGuard>
-        <View className="gap-2 self-stretch">
-          {hasFailed && <ErrorMessage message={t("shell.saveFailed.message")} />}
-          <Button label={t("shell.recovery.backup.confirm")} onPress={handleConfirm} />
-          <Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
-        </View>
-      </DoubleTapGuard>
+      <View className="self-stretch">
+        <DoubleTapGuard>
+          <View className="gap-2">
+            {hasFailed && <ErrorMessage message={t("shell.saveFailed.message")} />}
+            <Button label={t("shell.recovery.backup.confirm")} onPress={handleConfirm} />
+            <Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
+          </View>
+        </DoubleTapGuard>
+      </View>
     </EmptyState>
   );
 }
