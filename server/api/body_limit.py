@@ -1,14 +1,15 @@
 from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, HTTPScope
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
-from rest_framework.exceptions import APIException
+from django.utils.http import parse_header_parameters
+from rest_framework.exceptions import APIException, UnsupportedMediaType
 
 from api.error_handlers import create_error_response
 from api.errors import LengthRequiredError, PayloadTooLargeError
 
 
 class BodyLimitMiddleware:
-    """Refuses a chunked or oversized request body before it is read.
+    """Refuses a chunked, oversized or mislabeled request body before it is read.
 
     Under ASGI, Django buffers a body of any size first, and Django REST framework treats a body
     without Content-Length as empty.
@@ -32,4 +33,10 @@ def _get_body_error(headers: dict[bytes, bytes]) -> APIException | None:
     max_byte_count = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
     if int(headers.get(b"content-length", 0)) > max_byte_count:
         return PayloadTooLargeError(f"The request body exceeds {max_byte_count} bytes.")
+    content_type = headers.get(b"content-type", b"").decode("latin-1")
+    try:
+        # Django parses this header outside its own error handling.
+        parse_header_parameters(content_type)
+    except (LookupError, ValueError):
+        return UnsupportedMediaType(content_type)
     return None

@@ -36,3 +36,9 @@ async def test_body_past_the_limit_gets_413_unread():
 
 async def test_chunked_body_gets_411_unread():
     assert get_error(await post_body(generate_unreadable_body())) == (411, "length_required")
+
+
+async def test_content_type_with_an_unknown_parameter_encoding_gets_415():
+    headers = {"Content-Type": "application/json; name*=unknown''%41"}
+
+    assert get_error(await post_body(b"{}", headers)) == (415, "unsupported_media_type")
