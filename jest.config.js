@@ -46,8 +46,8 @@ function createAppProject(platform) {
 }
 
 module.exports = {
-  // The first screen test of a file also loads every route.
-  testTimeout: 120_000,
+  // The first screen test loads every route, which takes minutes with an empty transform cache.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: "core",
