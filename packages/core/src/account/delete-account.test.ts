@@ -85,7 +85,7 @@ test("deleting does not wait for the response of a running sync", async () => {
 });
 
 describe("a deletion whose response was lost", () => {
-  async function loseDeletionResponse() {
+  async function dropDeletionResponse() {
     const device = await createSyncedDevice();
     device.api.setFailure("lost_response");
     await expect(device.account.deleteAccount()).rejects.toMatchObject({ code: "offline" });
@@ -94,7 +94,7 @@ describe("a deletion whose response was lost", () => {
   }
 
   test("is finished by a second attempt", async () => {
-    const device = await loseDeletionResponse();
+    const device = await dropDeletionResponse();
 
     await device.account.deleteAccount();
 
@@ -102,7 +102,7 @@ describe("a deletion whose response was lost", () => {
   });
 
   test("is finished by the next sync", async () => {
-    const device = await loseDeletionResponse();
+    const device = await dropDeletionResponse();
 
     await device.sync.syncNow();
 

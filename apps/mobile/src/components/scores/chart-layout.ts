@@ -82,7 +82,7 @@ export function computeChartLayout(input: ChartInput): ChartLayout {
   }));
   const markerRadius = points.length > MAX_SPARSE_POINT_COUNT ? DENSE_MARKER_RADIUS : MARKER_RADIUS;
   const plot = { minX, maxX: width, points, markerRadius };
-  const targetLine = target && placeTargetLine(plot, getY(target.score), target.text);
+  const targetLine = target && positionTargetLine(plot, getY(target.score), target.text);
 
   return {
     ...plot,
@@ -92,8 +92,8 @@ export function computeChartLayout(input: ChartInput): ChartLayout {
       const label = createLabel(formatScore(tick), center, { minX: 0, maxX: axisWidth });
       return { y: center.y, label };
     }),
-    scoreLabels: placeScoreLabels(plot, targetLine, formatScore),
-    dateLabels: placeDateLabels(plot, formatDate),
+    scoreLabels: positionScoreLabels(plot, targetLine, formatScore),
+    dateLabels: positionDateLabels(plot, formatDate),
   };
 }
 
@@ -114,7 +114,7 @@ function getObstacles(plot: Plot, targetLine: ReferenceLine | null): Obstacles {
 }
 
 /** Tries both sides of the line, at its right end, its left end and its middle. */
-function placeTargetLine(plot: Plot, y: number, text: string): ReferenceLine {
+function positionTargetLine(plot: Plot, y: number, text: string): ReferenceLine {
   const { minX, maxX } = plot;
   const obstacles = getObstacles(plot, null);
   const clearLabel = [maxX, minX, (minX + maxX) / 2]
@@ -124,7 +124,7 @@ function placeTargetLine(plot: Plot, y: number, text: string): ReferenceLine {
   return { y, label: clearLabel ?? createLabel(text, { x: maxX, y: LABEL_HEIGHT / 2 }, plot) };
 }
 
-function placeScoreLabels(
+function positionScoreLabels(
   plot: Plot,
   targetLine: ReferenceLine | null,
   formatScore: ChartInput["formatScore"],
@@ -153,7 +153,7 @@ function placeScoreLabels(
 }
 
 /** Labels the latest date, then from the left each date that fits and has a new text. */
-function placeDateLabels({ points, maxX }: Plot, formatDate: ChartInput["formatDate"]): Label[] {
+function positionDateLabels({ points, maxX }: Plot, formatDate: ChartInput["formatDate"]): Label[] {
   const y = CHART_HEIGHT - LABEL_HEIGHT / 2;
   const labels: Label[] = [];
   for (const { x, takenOn } of [...points.slice(-1), ...points]) {
