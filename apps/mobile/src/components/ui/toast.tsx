@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { PropsWithChildren, ReactElement } from "react";
 import { AccessibilityInfo, Platform, Pressable, View } from "react-native";
-import { FadeInDown, FadeOutDown } from "react-native-reanimated";
+import { FadeInDown, FadeOut, ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { toast, Toaster } from "sonner-native";
@@ -16,7 +16,11 @@ import { Text } from "./text";
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 const BOTTOM_MARGIN = 16;
-const ANIMATION = { enter: FadeInDown.duration(200), exit: FadeOutDown.duration(150) };
+const ANIMATION = {
+  enter: FadeInDown.duration(200),
+  // `ReduceMotion.Always` disables the exit animation, during which a toast overlaps the next one.
+  exit: FadeOut.reduceMotion(ReduceMotion.Always),
+};
 
 interface ToastProps {
   title: string;
