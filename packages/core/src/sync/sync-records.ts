@@ -1,9 +1,11 @@
 import { hasErrorCode, type ApiClient, type RequestContext } from "../api";
+import type { DeviceLocale } from "../records";
 import { addNotice } from "../store";
 import type { Clock, Store, StoreState } from "../store";
 import { applySyncResult } from "./apply-result";
 import { fetchPages } from "./fetch-pages";
 import { enqueueAllRecords } from "./full-upload";
+import { rebaseSettings } from "./rebase-settings";
 import { selectBatch } from "./select-batch";
 import { encodeChange } from "./wire-format";
 
@@ -14,6 +16,7 @@ export interface RecordSyncDependencies {
   readonly store: Store;
   readonly api: ApiClient;
   readonly clock: Clock;
+  readonly getDeviceDefaults: () => DeviceLocale;
   /** Defaults to the server's limit. */
   readonly maxBatchSize?: number;
 }
@@ -34,16 +37,19 @@ export async function syncRecords(
 }
 
 async function drainQueue(
-  { store, api, clock, maxBatchSize = MAX_BATCH_SIZE }: RecordSyncDependencies,
+  { store, api, clock, getDeviceDefaults, maxBatchSize = MAX_BATCH_SIZE }: RecordSyncDependencies,
   context: RequestContext,
 ): Promise<void> {
-  let batch = selectBatch(store.getState(), maxBatchSize);
+  // With a token that outlived the stored data, nothing is sent before the account is downloaded.
+  let batch = isUnassigned(store.getState()) ? [] : selectBatch(store.getState(), maxBatchSize);
   do {
     const since = store.getState().account.cursor;
     const result = await fetchPages(api, context, { since, changes: batch.map(encodeChange) });
 
     // The state is read again, because the user may have saved during the request.
-    const state = applyEmail(applySyncResult(store.getState(), batch, result), result.email);
+    let state = store.getState();
+    if (isUnassigned(state)) state = rebaseSettings(state, result.changes, getDeviceDefaults());
+    state = applyEmail(applySyncResult(state, batch, result), result.email);
     const { userId } = context.credentials;
     store.commit({
       ...state,
@@ -51,6 +57,11 @@ async function drainQueue(
     });
     batch = selectBatch(store.getState(), maxBatchSize);
   } while (batch.length > 0);
+}
+
+/** True while the records belong to no account. Registration assigns them before any sync. */
+function isUnassigned({ account }: StoreState): boolean {
+  return account.userId === null;
 }
 
 function applyEmail(state: StoreState, email: string | null): StoreState {
