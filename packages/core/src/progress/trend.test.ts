@@ -75,7 +75,7 @@ describe("the trend's average", () => {
 
 describe("the trend's change", () => {
   it("compares the period with the one before", () => {
-    const tables = buildStudyLog({ "2026-12-26": 600, "2027-01-02": 100, "2027-01-03": 118 });
+    const tables = buildStudyLog({ "2026-12-26": 600, "2027-01-02": 100, [TODAY]: 118 });
 
     expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBeCloseTo(0.18);
   });
@@ -84,6 +84,19 @@ describe("the trend's change", () => {
     const tables = buildStudyLog({ "2027-01-09": 30 });
 
     expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBeNull();
+  });
+
+  it("is null when the period before holds less than a week of the log", () => {
+    const tables = buildStudyLog({ "2027-01-02": 30, "2027-01-04": 30, "2027-01-09": 30 });
+
+    expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBeNull();
+  });
+
+  it("is 0 for a steady habit before today's session", () => {
+    const dates = listDates({ startDate: "2026-12-01", endDate: "2027-01-08" });
+    const tables = buildStudyLog(Object.fromEntries(dates.map((date) => [date, 30])));
+
+    expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBe(0);
   });
 
   it("is 0 for a steady habit, although neither period is complete", () => {

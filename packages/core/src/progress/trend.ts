@@ -31,12 +31,14 @@ export interface StudyTrend {
   readonly averageMinutes: number;
   /**
    * The change in minutes per day from the previous period of as many buckets: 0.18 is 18% more.
-   * Null if that period has no session.
+   * Null if that period has no session, or holds less than a week of the log.
    */
   readonly changeRatio: number | null;
 }
 
 const BUCKET_COUNTS: Record<TrendUnit, number> = { day: 7, week: 8, month: 6 };
+/** A shorter span overstates the rate, because the log always starts on a day with a session. */
+const MIN_COMPARED_DAY_COUNT = 7;
 
 /** `day` while the whole log fits in the day buckets, and `week` after that. */
 export function selectDefaultTrendUnit(tables: Tables, today: LocalDate): TrendUnit {
@@ -68,14 +70,13 @@ const buildTrend = memoize(
     const previousPeriod = getPeriod(unit, addDays(period.startDate, -1), firstWeekday);
     const sessions = listLiveRecords(table).filter(({ studyDate }) => isInRange(studyDate, period));
     const buckets = period.bucketRanges.map((range) => buildBucket(range, sessions, materialsById));
-    const previousRate = getMinutesPerDay(totals, previousPeriod);
     return {
       buckets,
       materialTypes: MATERIAL_TYPES.filter((type) =>
         buckets.some(({ minutesByType }) => minutesByType[type] > 0),
       ),
       averageMinutes: getAverageMinutes(totals, buckets),
-      changeRatio: previousRate === 0 ? null : getMinutesPerDay(totals, period) / previousRate - 1,
+      changeRatio: getChangeRatio(totals, period, previousPeriod),
     };
   },
 );
@@ -131,12 +132,33 @@ function getAverageMinutes(
 }
 
 /**
- * Periods are compared by this rate, and not by their totals, because the current one is unfinished
- * and the previous one can start before the first session.
+ * Periods are compared by minutes per day, and not by their totals, because the current one is
+ * unfinished and the previous one can start before the first session.
  */
-function getMinutesPerDay(totals: StudyTotals, period: DateRange): number {
-  const { firstStudyDate } = totals;
-  if (firstStudyDate === null || firstStudyDate > period.endDate) return 0;
-  const startDate = firstStudyDate > period.startDate ? firstStudyDate : period.startDate;
-  return sumMinutesInRange(totals, period) / (countDaysBetween(startDate, period.endDate) + 1);
+function getChangeRatio(
+  totals: StudyTotals,
+  period: DateRange,
+  previousPeriod: DateRange,
+): number | null {
+  const { firstStudyDate, minutesByDate } = totals;
+  if (firstStudyDate === null) return null;
+
+  const startDate =
+    firstStudyDate > previousPeriod.startDate ? firstStudyDate : previousPeriod.startDate;
+  const previousRange = { startDate, endDate: previousPeriod.endDate };
+  if (countDays(previousRange) < MIN_COMPARED_DAY_COUNT) return null;
+  const previousRate = getMinutesPerDay(totals, previousRange);
+  if (previousRate === 0) return null;
+
+  // As in the streak, today counts only once it has a session.
+  const endDate = minutesByDate.has(period.endDate) ? period.endDate : addDays(period.endDate, -1);
+  return getMinutesPerDay(totals, { startDate: period.startDate, endDate }) / previousRate - 1;
+}
+
+function getMinutesPerDay(totals: StudyTotals, range: DateRange): number {
+  return sumMinutesInRange(totals, range) / countDays(range);
+}
+
+function countDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
 }
