@@ -53,6 +53,16 @@ test("deleting needs a connection", async () => {
   expect(listSessions(device)).toHaveLength(1);
 });
 
+test("deleting needs a connection also when the token is lost", async () => {
+  const { api, storage } = await createSyncedDevice();
+  const device = createTestDevice({ api, storage });
+  device.connectivity.setOnline(false);
+
+  await expect(device.account.deleteAccount()).rejects.toMatchObject({ code: "offline" });
+
+  expect(listSessions(device)).toHaveLength(1);
+});
+
 test("an account that never reached the server is deleted without a connection", async () => {
   const device = createTestDevice();
   logSession(device);

@@ -6,8 +6,8 @@ import { assertOnline } from "./assert-online";
 export async function deleteAccount(dependencies: SyncDependencies): Promise<void> {
   const { store, api, credentialStore, connectivity } = dependencies;
   const credentials = await credentialStore.load();
+  if (credentials || store.getState().account.userId !== null) assertOnline(connectivity);
   if (credentials) {
-    assertOnline(connectivity);
     await api.deleteAccount({ credentials }).catch((error: unknown) => {
       // The account is already gone, as after a deletion whose response was lost.
       if (!isUnauthorized(error)) throw error;
