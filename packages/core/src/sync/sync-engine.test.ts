@@ -120,6 +120,17 @@ describe("after a failure", () => {
     expect(listSyncRequests(device)).toHaveLength(1);
   });
 
+  test("a save sends nothing before Retry-After", async () => {
+    const device = await createStartedDevice();
+    device.api.setFailure({ status: 429, code: "rate_limited", retryAfterSeconds: 20 });
+    await device.sync.syncNow();
+
+    logSession(device);
+    await jest.advanceTimersByTimeAsync(19_999);
+
+    expect(listSyncRequests(device)).toHaveLength(1);
+  });
+
   test("a successful retry sends the queue and clears the status", async () => {
     const device = await createStartedDevice();
     device.api.setFailure("network_error");

@@ -6,6 +6,7 @@ import {
   type RequestContext,
   type RequestError,
 } from "../api";
+import { MS_PER_SECOND } from "../dates";
 import { selectPendingChangeCount, type StoreState } from "../store";
 import { runAuthenticated, type AuthenticationDependencies } from "./authentication";
 import { getRetryDelayMs } from "./backoff";
@@ -111,7 +112,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   function handleFailure(error: RequestError): void {
     failureCount += 1;
     reportOutcome(error);
-    scheduleSync(Math.max(getRetryDelayMs(failureCount), (error.retryAfterSeconds ?? 0) * 1000));
+    const retryAfterMs = (error.retryAfterSeconds ?? 0) * MS_PER_SECOND;
+    scheduleSync(Math.max(getRetryDelayMs(failureCount), retryAfterMs));
   }
 
   /** The signal for this device's own write can arrive before the response, so it is deferred. */
@@ -122,6 +124,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   }
 
   function handleStoreChange(state: StoreState, previous: StoreState): void {
+    // The retry that is already scheduled sends the change after `Retry-After`.
+    if (status.getState().error?.retryAfterSeconds) return;
     const hasSaved = state.tables !== previous.tables && state.queue !== previous.queue;
     if (hasSaved && selectPendingChangeCount(state) > 0) scheduleSync(DEBOUNCE_DELAY_MS);
   }
