@@ -15,8 +15,8 @@ describe("the email form", () => {
     expect(emailFormSchema.parse({ email })).toEqual({ email: "learner@example.com" });
   });
 
-  it("reads a Japanese keyboard's long vowel mark as a hyphen", () => {
-    const email = "ｔａｒｏーｙ＠ｅｘａｍｐｌｅ。ｃｏｍ";
+  it.each(["ー", "−"])("reads a Japanese keyboard's %s as a hyphen", (character) => {
+    const email = `ｔａｒｏ${character}ｙ＠ｅｘａｍｐｌｅ。ｃｏｍ`;
 
     expect(emailFormSchema.parse({ email })).toEqual({ email: "taro-y@example.com" });
   });

@@ -15,7 +15,7 @@ export function countCodePoints(text: string): number {
 
 /**
  * Converts a typed or pasted number, code or email address to ASCII. A Japanese keyboard's period,
- * comma and hyphen keys type 。, 、 and ー, which NFKC leaves as they are.
+ * comma and hyphen keys type 。, 、 and ー or −, which NFKC leaves as they are.
  */
 export function normalizeTypedText(text: string): string {
   return text
@@ -23,11 +23,11 @@ export function normalizeTypedText(text: string): string {
     .replace(INVISIBLE_CHARACTERS, "")
     .replaceAll("。", ".")
     .replaceAll("、", ",")
-    .replaceAll("ー", "-")
+    .replace(/[ー−]/g, "-")
     .trim();
 }
 
-/** The form in which names and notes are compared: without case, width or smart punctuation. */
+/** The form in which text is searched: without case, width or smart punctuation. */
 export function foldText(text: string): string {
   return text.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/[–—−]/g, "-");
 }
@@ -37,7 +37,7 @@ export function areNamesEquivalent(left: string, right: string): boolean {
   return foldName(left) === foldName(right);
 }
 
-function foldName(name: string): string {
+export function foldName(name: string): string {
   return foldText(name).replace(INVISIBLE_CHARACTERS, "").replace(/\s/g, "");
 }
 

@@ -1,4 +1,4 @@
-import { foldText, type NumberRange } from "../input";
+import { foldName, type NumberRange } from "../input";
 import type { ScoreRecord, ScoreScale, TestType } from "../records";
 
 export const TEST_TYPES = [
@@ -79,7 +79,7 @@ export function getCefrLevel(test: ScaledTest, score: number): CefrLevel | null 
 
 /** Equal for the scores that share a graph. */
 export function getTestKey({ testType, scoreScale, customName }: TestIdentity): string {
-  return `${testType}:${scoreScale ?? foldText(customName ?? "")}`;
+  return `${testType}:${scoreScale ?? foldName(customName ?? "")}`;
 }
 
 /** `score` has at most two decimals. */

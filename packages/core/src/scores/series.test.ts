@@ -37,6 +37,15 @@ describe("the score series", () => {
     expect(series.map(({ test }) => test.customName)).toEqual(["CASEC", "Versant"]);
   });
 
+  it("group custom tests whose names differ only in spacing", () => {
+    const series = listSeries([
+      { testType: "other", customName: "VELC Test" },
+      { testType: "other", customName: "VELCTest" },
+    ]);
+
+    expect(series).toHaveLength(1);
+  });
+
   it("omit deleted scores", () => {
     expect(listSeries([DELETED])).toEqual([]);
   });
