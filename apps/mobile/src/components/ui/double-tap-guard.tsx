@@ -13,5 +13,10 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return <View style={{ pointerEvents: isEnabled ? "auto" : "none" }}>{children}</View>;
+  // A collapsable view is flattened on the change to "auto", which blurs a focused input inside it.
+  return (
+    <View collapsable={false} style={{ pointerEvents: isEnabled ? "auto" : "none" }}>
+      {children}
+    </View>
+  );
 }
