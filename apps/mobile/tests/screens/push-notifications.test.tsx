@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createFakePushService } from "../../../../dev/fakes/fake-push-service";
-import { advanceTime, pressButton, resumeApp } from "../support/interactions";
+import { advanceTime, pressButton, resumeApp, typeText } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
 const TOKEN_UPLOAD_DELAY_MS = 10;
@@ -118,6 +118,17 @@ test.each(["/settings", "/restore", "/session"])("a tap opens Home from %s", asy
   const { push } = await renderApp({ url });
 
   await act(async () => push.tapNotification());
+
+  expect(screen).toHavePathname("/");
+});
+
+test("a tap on a changed form opens Home after Discard", async () => {
+  const { push } = await renderApp();
+  await pressButton("Add study");
+  await typeText("What you studied", "Unit 4");
+  await act(async () => push.tapNotification());
+
+  await pressButton("Discard");
 
   expect(screen).toHavePathname("/");
 });

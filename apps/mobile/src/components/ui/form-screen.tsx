@@ -73,10 +73,14 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   useEffect(dismissToast, []);
   usePreventRemove(isDirty, ({ data }) => {
-    // `dispatch` defaults `source` to this route, and the root stack ignores a `dismissTo` from it.
-    if (isFinishedRef.current) navigation.dispatch({ source: undefined, ...data.action });
+    if (isFinishedRef.current) dispatchAction(data.action);
     else setBlockedAction(data.action);
   });
+
+  function dispatchAction(action: NavigationAction): void {
+    // `dispatch` defaults `source` to this route, and the root stack ignores a `dismissTo` from it.
+    navigation.dispatch({ source: undefined, ...action });
+  }
 
   function finishForm(commit: () => boolean, href?: Href): void {
     Keyboard.dismiss();
@@ -122,7 +126,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           message={t("common.discardPrompt.message")}
           confirmLabel={t("common.discard")}
           cancelLabel={t("common.discardPrompt.keepEditing")}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => dispatchAction(blockedAction)}
           onDismiss={() => setBlockedAction(null)}
         />
       )}
