@@ -1,8 +1,7 @@
+import { RESEND_COOLDOWN_MS } from "@fukuro/core/account";
+
 import { createEmailAddress, registerEmail, requestCode } from "../support/email";
 import { expect, test } from "../support/fixtures";
-
-/** The server counts it on its own clock, which a test cannot advance. */
-const RESEND_COOLDOWN_MS = 30_000;
 
 test("the backup status counts offline changes until they are synced", async ({
   device,

@@ -4,6 +4,9 @@ import { assertOnline } from "./assert-online";
 import { deleteAccount } from "./delete-account";
 import { createRestore, wouldReplaceData } from "./restore";
 
+/** The server refuses another code for this long. */
+export const RESEND_COOLDOWN_MS = 30_000;
+
 /**
  * Each promise rejects with a `RequestError`. Addresses and codes are the output of
  * `emailFormSchema` and `codeFormSchema`.

@@ -7,6 +7,9 @@ export type YearMonth = string;
 /** 0 is Sunday and 6 is Saturday. */
 export type Weekday = number;
 
+/** The earliest date that a calendar offers. */
+export const EARLIEST_DATE: LocalDate = "1980-01-01";
+
 const DAYS_PER_WEEK = 7;
 
 export function getWeekday(date: LocalDate): Weekday {

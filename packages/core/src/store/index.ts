@@ -1,3 +1,4 @@
+export * from "./celebration";
 export type { KeyValueStorage } from "./journaled-storage";
 export * from "./notices";
 export { quarantineStoredData } from "./quarantine";

@@ -1,3 +1,4 @@
+import { RESEND_COOLDOWN_MS } from "@fukuro/core/account";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
@@ -5,8 +6,6 @@ import { useClient } from "~/hooks/use-client";
 import { useRequestErrorMessage } from "~/hooks/use-request-error-message";
 import { useServices } from "~/hooks/use-services";
 
-/** The server refuses another code for this long. */
-const RESEND_COOLDOWN_MS = 30_000;
 export const SENT_CODE_QUERY_KEY = ["sentCode"];
 
 /** The operation that the emailed code authorizes. */

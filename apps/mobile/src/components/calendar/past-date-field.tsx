@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from "@fukuro/core/dates";
+import { addDays, EARLIEST_DATE, type LocalDate } from "@fukuro/core/dates";
 import Calendar from "lucide-react-native/icons/calendar";
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
@@ -13,8 +13,6 @@ import { useToday } from "~/hooks/use-today";
 import { useValidationMessage } from "~/hooks/use-validation-message";
 
 import { DatePickerSheet } from "./date-picker-sheet";
-
-export const EARLIEST_DATE = "1980-01-01";
 
 /** Picks today, yesterday or an earlier date. */
 export function PastDateField<Values extends FieldValues, Output>({

@@ -1,4 +1,5 @@
 import type { SaveSessionResult } from "@fukuro/core/actions";
+import { selectShouldCelebrate } from "@fukuro/core/store";
 import { useSegments } from "expo-router";
 import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
@@ -10,7 +11,7 @@ import { useToday } from "~/hooks/use-today";
 
 import { CelebrationSheet } from "./celebration-sheet";
 
-/** Celebrates the first session, a new title, or the daily goal. Returns false for any other save. */
+/** Opens the celebration sheet if the save is a milestone, and returns whether it is. */
 type CelebrateSave = (result: SaveSessionResult) => boolean;
 
 const CelebrationContext = createContext<CelebrateSave | null>(null);
@@ -30,13 +31,9 @@ export function CelebrationProvider({ children }: PropsWithChildren): ReactEleme
   const isPromptOpen = useIsPromptOpen();
 
   function celebrateSave(result: SaveSessionResult): boolean {
-    // The save has just changed the store, so `titleIds` is one render behind.
-    const { goalCelebratedOn, uncelebratedTitleIds } = store.getState().deviceState;
-    const shouldCelebrateGoal = result.hasCrossedDailyGoal && goalCelebratedOn !== today;
-    if (!shouldCelebrateGoal && !result.isFirstSession && uncelebratedTitleIds.length === 0)
-      return false;
+    if (!selectShouldCelebrate(store.getState(), result, today)) return false;
 
-    if (shouldCelebrateGoal) updateDeviceState({ goalCelebratedOn: today });
+    if (result.hasCrossedDailyGoal) updateDeviceState({ goalCelebratedOn: today });
     setSaveResult(result);
     return true;
   }

@@ -1,4 +1,10 @@
-import { addDays, getYearMonth, type LocalDate, type YearMonth } from "@fukuro/core/dates";
+import {
+  EARLIEST_DATE,
+  addDays,
+  getYearMonth,
+  type LocalDate,
+  type YearMonth,
+} from "@fukuro/core/dates";
 import { getHeatmapLevel, HEATMAP_THRESHOLDS, selectMonthHeatmap } from "@fukuro/core/progress";
 import { selectStudyTotals } from "@fukuro/core/sessions";
 import { type ReactElement, useState } from "react";
@@ -7,7 +13,6 @@ import { View } from "react-native";
 
 import { HEATMAP_COLORS } from "~/components/calendar/heatmap-cell";
 import { MonthCalendar } from "~/components/calendar/month-calendar";
-import { EARLIEST_DATE } from "~/components/calendar/past-date-field";
 import { Card } from "~/components/ui/card";
 import { useSelector } from "~/hooks/use-client";
 import { useFormatters } from "~/hooks/use-formatters";
