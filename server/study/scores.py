@@ -5,9 +5,6 @@ from django.db import models
 
 
 class TestType(models.TextChoices):
-    # Keeps pytest from collecting this class by its name.
-    __test__ = False
-
     TOEIC_LR = "TOEIC L&R", "TOEIC L&R"
     TOEIC_SW = "TOEIC S&W", "TOEIC S&W"
     EIKEN = "EIKEN", "EIKEN"

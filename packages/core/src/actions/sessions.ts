@@ -22,9 +22,7 @@ export interface SaveSessionResult {
   readonly coinsEarned: number;
   /** A new session earned nothing, because the daily cap was reached. */
   readonly isCoinCapApplied: boolean;
-  /** The due dates of the session's pending reviews, in order. */
-  readonly reviewDates: readonly LocalDate[];
-  /** The first of `reviewDates` that is not past. */
+  /** The due date of the session's first pending review that is not past. */
   readonly nextReviewDate: LocalDate | null;
   /** The account has never had another session, not even a deleted one. */
   readonly isFirstSession: boolean;
@@ -77,7 +75,6 @@ export const saveSession: Action<SaveSessionInput, SaveSessionResult> = (
       material,
       coinsEarned: isRewarded ? SESSION_COINS : 0,
       isCoinCapApplied: isNew && !isRewarded,
-      reviewDates,
       nextReviewDate: reviewDates.find((date) => date >= today) ?? null,
       isFirstSession: Object.values(tables.studySession).every(({ length }) => length === 0),
       hasCrossedDailyGoal: crossesDailyGoal(tables, session, today),

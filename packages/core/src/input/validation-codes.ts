@@ -1,4 +1,4 @@
-export const VALIDATION_CODES = [
+const VALIDATION_CODES = [
   "codeInvalid",
   "dailyGoalInvalid",
   "dateInFuture",

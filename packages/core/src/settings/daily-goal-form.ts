@@ -8,5 +8,4 @@ export const dailyGoalFormSchema = z.object({
   dailyGoalMinutes: createMinutesField(DAILY_GOAL_RANGE, "dailyGoalInvalid"),
 });
 
-export type DailyGoalFormValues = z.input<typeof dailyGoalFormSchema>;
 export type DailyGoalInput = z.output<typeof dailyGoalFormSchema>;

@@ -4,7 +4,7 @@ import type { JournaledStorage, StorageWrite } from "./journaled-storage";
 import type { StoreState } from "./state";
 import { parseStoredValue, StoredDataError } from "./stored-value";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = "formatVersion";
 
