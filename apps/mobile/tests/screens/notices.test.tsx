@@ -1,7 +1,7 @@
 import { type Notice, openStore } from "@fukuro/core/store";
 import { screen } from "@testing-library/react-native";
 
-import { EMAIL } from "../support/accounts";
+import { EMAIL, linkEmailOnServer } from "../support/accounts";
 import { advanceTime, pressButton, resumeApp } from "../support/interactions";
 import { createFakeServices, renderApp } from "../support/render-app";
 
@@ -66,10 +66,8 @@ test("a notice stays closed when the disk is full", async () => {
 
 test("a refused token offers Restore with the registered address", async () => {
   const { fakeApi } = await renderApp();
-  const [account] = fakeApi.server.accounts;
-  account.email = EMAIL;
-  await resumeApp();
-  account.token = "replaced-token";
+  await linkEmailOnServer(fakeApi);
+  fakeApi.server.accounts[0].token = "replaced-token";
   await resumeApp();
   await advanceTime(1000);
 

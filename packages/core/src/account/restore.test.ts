@@ -94,7 +94,8 @@ describe("restoring another address", () => {
 describe("an interrupted restore", () => {
   test("of 900 sessions leaves the device's data and the server's copy untouched", async () => {
     const source = createTestDevice();
-    for (let index = 0; index < 900; index += 1) logSession(source);
+    const material = { id: logSession(source).materialId };
+    for (let index = 1; index < 900; index += 1) logSession(source, { material });
     await source.sync.syncNow();
     await linkEmail(source);
     const device = await createSyncedDevice({ api: source.api });

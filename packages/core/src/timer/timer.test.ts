@@ -3,6 +3,7 @@ import {
   getElapsedMs,
   getNextTickDelayMs,
   getTimerMinutes,
+  getTimerStudyDate,
   pauseTimer,
   resumeTimer,
   startTimer,
@@ -41,6 +42,10 @@ describe("the timer", () => {
 
   it("keeps its start date when finished after midnight", () => {
     expect(pauseTimer(running, START_MS + 1_200_000).startedOn).toBe("2027-01-09");
+  });
+
+  it("is dated today when a flight has put its start date in the future", () => {
+    expect(getTimerStudyDate(running, "2027-01-08")).toBe("2027-01-08");
   });
 
   it("is not negative after the clock moves back", () => {
