@@ -13,20 +13,28 @@ test("a swipe deletes a session after confirmation", async ({ device }) => {
   await device.account.waitForRecordCount("studySession", 0);
 });
 
-test("search ignores case and width, and combines with the material filter", async ({ device }) => {
-  await device.launchApp({ path: "/log" });
-  await device.logFirstSession({ minutes: "5", note: "Office verbs" });
-  await device.logSession({ minutes: "5", note: "Travel nouns" });
-  await device.logSession({ newMaterialName: "Podcast", minutes: "5", note: "Airport verbs" });
-  await device.getButton("Search").click();
+test.describe("a search typed in full-width capitals", () => {
+  test.beforeEach(async ({ device }) => {
+    await device.launchApp({ path: "/log" });
+    await device.logFirstSession({ minutes: "5", note: "Office verbs" });
+    await device.logSession({ minutes: "5", note: "Travel nouns" });
+    await device.logSession({ newMaterialName: "Podcast", minutes: "5", note: "Airport verbs" });
+    await device.getButton("Search").click();
+    await device.page.keyboard.type("ＶＥＲＢＳ");
+  });
 
-  await device.page.keyboard.type("ＶＥＲＢＳ");
+  test("ignores case and width", async ({ device }) => {
+    await expect(device.getText("Travel nouns")).toBeHidden();
+    await expect(device.getText("Airport verbs")).toBeVisible();
+  });
 
-  await expect(device.getText("Travel nouns")).toBeHidden();
-  await expect(device.getText("Airport verbs")).toBeVisible();
-  await device.page.getByTestId("Word Book").click();
-  await expect(device.getText("Airport verbs")).toBeHidden();
-  await expect(device.getText("Office verbs")).toBeVisible();
+  test("combines with the material filter", async ({ device }) => {
+    await device.page.getByTestId("Word Book").click();
+
+    await expect(device.getText("Airport verbs")).toBeHidden();
+    await expect(device.getText("Travel nouns")).toBeHidden();
+    await expect(device.getText("Office verbs")).toBeVisible();
+  });
 });
 
 test("search finds katakana while a Japanese keyboard is still composing", async ({
@@ -83,11 +91,11 @@ test("a recent material is logged again in two taps", async ({ device }) => {
 
 test("Log renders no more rows after a form has covered it", async ({ device, page }) => {
   await device.launchApp({ sessions: 200, path: "/log" });
-  await device.getText("Yesterday").waitFor();
+  await page.getByRole("heading", { name: "Yesterday" }).waitFor();
 
   await device.getButton("Add study").click();
   await device.getButton("Close").click();
 
-  await device.getText("Yesterday").waitFor();
+  await page.getByRole("heading", { name: "Yesterday" }).waitFor();
   expect(await page.getByRole("button").count()).toBeLessThan(100);
 });

@@ -31,11 +31,7 @@ test("a 30-minute session earns 10 coins and schedules five reviews", async ({ d
 });
 
 test("the sixth session of a day is saved without coins", async ({ device }) => {
-  await device.launchApp();
-  await device.logFirstSession({ minutes: "1" });
-  for (let sessionCount = 1; sessionCount < 5; sessionCount += 1) {
-    await device.logSession({ minutes: "1" });
-  }
+  await device.launchWithSessions(5);
   await device.expectBalance(50);
 
   await device.logSession({ minutes: "1" });

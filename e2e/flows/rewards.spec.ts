@@ -1,21 +1,18 @@
-import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
-/** Starts a new account, and earns 10 coins for each session. */
-async function launchWithSessions(device: Device, sessionCount: number) {
-  await device.launchApp();
-  await device.logFirstSession({ minutes: "1" });
-  for (let index = 1; index < sessionCount; index += 1) await device.logSession({ minutes: "1" });
-}
-
-test("a 50-coin avatar is refused with 40 coins, and leaves 10 of 60", async ({ device }) => {
-  await launchWithSessions(device, 4);
+test("a 50-coin avatar is refused with 40 coins", async ({ device }) => {
+  await device.launchWithSessions(4);
   await device.expectBalance(40);
   await device.openTab("Rewards");
+
   await device.getButton("Cat: 50 coins").click();
+
   await expect(device.getText("You need 10 more coins")).toBeVisible();
   await expect(device.getButton("Buy for 50 coins")).toBeDisabled();
+});
 
+test("a 50-coin avatar leaves 10 of 60 coins", async ({ device }) => {
+  await device.launchWithSessions(4);
   // One day's sessions earn at most 50 coins.
   await device.restartApp("2038-01-22T08:00:00+09:00");
   await device.logSession({ minutes: "1" });
@@ -23,6 +20,7 @@ test("a 50-coin avatar is refused with 40 coins, and leaves 10 of 60", async ({ 
   await device.expectBalance(60);
   await device.openTab("Rewards");
   await device.getButton("Cat: 50 coins").click();
+
   await device.getButton("Buy for 50 coins").click();
 
   await expect(device.getText("Cat is yours!")).toBeVisible();
@@ -30,7 +28,7 @@ test("a 50-coin avatar is refused with 40 coins, and leaves 10 of 60", async ({ 
 });
 
 test("an equipped avatar shows on Home", async ({ device }) => {
-  await launchWithSessions(device, 3);
+  await device.launchWithSessions(3);
   await device.openTab("Rewards");
   await device.getButton("Chick: 30 coins").click();
   await device.getButton("Buy for 30 coins").click();
@@ -45,7 +43,7 @@ test("an avatar bought with coins earned offline stays after the sync", async ({
   device,
   context,
 }) => {
-  await launchWithSessions(device, 4);
+  await device.launchWithSessions(4);
   await device.account.waitForRecordCount("coinEntry", 4);
   await context.setOffline(true);
   await device.logSession({ minutes: "1" });

@@ -72,7 +72,7 @@ export class Device {
     return { email, code: await readLastCode(email) };
   }
 
-  /** Retries with the same code until the download gets through. */
+  /** Retries with the same code until the download succeeds. */
   async restoreAccount(input: EmailCode): Promise<void> {
     try {
       await this.client.account.restore(input);

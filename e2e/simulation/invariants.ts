@@ -23,10 +23,8 @@ export function checkInvariants({ devices, network }: Simulation, serverTables: 
   const serverRecords = indexRecords(serverTables);
   const savedChanges = devices.flatMap((device) => device.savedChanges);
 
-  assert.ok(
-    network.statuses.every((status) => status < 500),
-    "The server answered with a 5xx status",
-  );
+  const serverErrorStatuses = network.statuses.filter((status) => status >= 500);
+  assert.deepEqual(serverErrorStatuses, [], `The server failed: statuses=${serverErrorStatuses}`);
   for (const device of devices) {
     checkCopiesAreEqual(indexRecords(device.tables), serverRecords);
     checkPurchasesAreKeptOrRefused(device, serverRecords);

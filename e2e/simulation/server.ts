@@ -5,6 +5,7 @@ import { createInterface } from "node:readline";
 import { setTimeout } from "node:timers/promises";
 
 import { getServerEnvironment } from "../support/environment";
+import { getOutbox } from "../support/outbox";
 
 const SERVER_DIRECTORY = path.join(__dirname, "../../server");
 const PORT = Number(process.env.SIMULATION_API_PORT ?? 8130);
@@ -28,7 +29,10 @@ export async function startServer(): Promise<() => void> {
   await once(server, "spawn");
 
   while (!(await isHealthy())) {
-    if (server.exitCode !== null) throw new Error(`The server exited: exitCode=${server.exitCode}`);
+    const { exitCode, signalCode } = server;
+    if (exitCode !== null || signalCode !== null) {
+      throw new Error(`The server exited: exitCode=${exitCode}, signalCode=${signalCode}`);
+    }
     await setTimeout(POLL_INTERVAL_MS);
   }
   return () => server.kill();
@@ -40,8 +44,7 @@ async function isHealthy(): Promise<boolean> {
 }
 
 export async function readLastCode(email: string): Promise<string> {
-  const response = await fetch(`${BASE_URL}/dev/outbox?format=json`);
-  const { emails } = (await response.json()) as { emails: { to: string; body: string }[] };
+  const { emails } = await getOutbox(BASE_URL);
   const code = emails.findLast(({ to }) => to === email)?.body.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`The outbox has no code: email=${email}`);
   return code;

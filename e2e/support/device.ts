@@ -108,6 +108,13 @@ export class Device {
     await this.closeSheetWith("Continue");
   }
 
+  /** Starts a new account, and earns 10 coins for each session. */
+  async launchWithSessions(sessionCount: number) {
+    await this.launchApp();
+    await this.logFirstSession({ minutes: "1" });
+    for (let index = 1; index < sessionCount; index += 1) await this.logSession({ minutes: "1" });
+  }
+
   async expectBalance(coins: number) {
     await expect(this.getButton(`Balance: ${coins} coins`)).toBeVisible();
   }

@@ -5,7 +5,8 @@ import { expect } from "@playwright/test";
 import { createI18n } from "~/lib/i18n";
 
 import type { Device } from "./device";
-import { getOutbox } from "./server-account";
+import { API_URL } from "./environment";
+import { getOutbox } from "./outbox";
 
 const translateToEnglish = createI18n("en").t;
 
@@ -15,7 +16,7 @@ export function createEmailAddress() {
 }
 
 export async function listEmailSubjects(address: string) {
-  const { emails } = await getOutbox();
+  const { emails } = await getOutbox(API_URL);
   return emails.filter(({ to }) => to === address).map(({ subject }) => subject);
 }
 
@@ -34,7 +35,8 @@ export async function registerEmail(device: Device, address: string, t = transla
   await device.getText(t("settings.backup.noEmail")).click();
   const code = await requestCode(device, address, t);
   await device.getInput(t("account.code.label")).pressSequentially(code);
-  await device.getText(t("account.register.done")).click();
+  await device.getText(t("account.change.header")).waitFor();
+  await expect(device.getText(t("account.register.done"))).toBeHidden();
 }
 
 /** Starts on the Home of a new installation and ends on the restored Home. */
@@ -43,6 +45,6 @@ export async function restoreAccount(device: Device, address: string) {
   const code = await requestCode(device, address);
   await device.getInput("6-digit code").fill(code);
   await device.closeSheetWith("Replace and restore");
-  await device.getText("Your log is restored").click();
+  await device.page.waitForURL("/");
   await expect(device.getText("Your log is restored")).toBeHidden();
 }

@@ -2,6 +2,7 @@ import { execSync } from "node:child_process";
 
 export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
 export const APP_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 export function getChromiumPath(): string {
   return process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim();

@@ -2,18 +2,8 @@ import { createApiClient, type Credentials } from "@fukuro/core/api";
 import type { Change, EntityName } from "@fukuro/core/records";
 import { expect, type Page } from "@playwright/test";
 
-import { API_PORT } from "./environment";
-
-const API_URL = `http://127.0.0.1:${API_PORT}`;
-
-interface Outbox {
-  emails: { to: string; subject: string; body: string }[];
-  pushes: { token: string; title: string; body: string }[];
-}
-
-export async function getOutbox(): Promise<Outbox> {
-  return (await fetch(`${API_URL}/dev/outbox?format=json`)).json();
-}
+import { API_URL } from "./environment";
+import { getOutbox } from "./outbox";
 
 /** The server's side of the account that `page` registered last. */
 export class ServerAccount {
@@ -48,13 +38,17 @@ export class ServerAccount {
     await expect.poll(() => this.listRecords(entity)).toHaveLength(expectedCount);
   }
 
+  async getUserId() {
+    return (await this.waitForCredentials()).userId;
+  }
+
   async waitForPushToken() {
     await expect.poll(() => this.pushToken).toBeTruthy();
   }
 
   /** Runs the reminder job for this account. `now` must be later than the server's own clock. */
   async dispatchReminders(now: string) {
-    const { userId } = await this.waitForCredentials();
+    const userId = await this.getUserId();
     const response = await fetch(`${API_URL}/dev/reminders/dispatch`, {
       method: "POST",
       headers: { "Content-Type": "application/json" },
@@ -64,7 +58,7 @@ export class ServerAccount {
   }
 
   async listPushes() {
-    const { pushes } = await getOutbox();
+    const { pushes } = await getOutbox(API_URL);
     return pushes
       .filter(({ token }) => token === this.pushToken)
       .map(({ title, body }) => ({ title, body }));
