@@ -112,6 +112,11 @@ def create_http_client(base_url):
     )
 
 
+def select_daytime_zone(now):
+    """Return a zone in which midnight is hours after `now`, so a run stays in one local day."""
+    return "Asia/Tokyo" if now.hour < 12 else "America/Los_Angeles"
+
+
 def wait_until(predicate, *, timeout_seconds=60):
     deadline = time.monotonic() + timeout_seconds
     while not predicate():

@@ -2,11 +2,12 @@ from datetime import time, timedelta
 from urllib.parse import urlsplit
 
 import pytest
+from django.db import transaction
 from django.utils import timezone
 
 from reminders.models import ReminderDelivery
 from reminders.tests.factories import create_subscribed_user
-from stack_tests.stack import get_service_command, wait_until
+from stack_tests.stack import get_service_command, select_daytime_zone, wait_until
 from study.tests.factories import ReviewTaskFactory
 
 
@@ -20,12 +21,13 @@ def two_beat_processes(stack, tmp_path):
         stack.kill(name)
 
 
+# A beat tick must not claim the user before its review task exists.
+@transaction.atomic
 def create_due_user():
     now = timezone.now()
     user = create_subscribed_user(
         next_reminder_at=now,
-        # A zone in which midnight is hours away, so the test stays within one local day.
-        preferences__time_zone="Asia/Tokyo" if now.hour < 12 else "America/Los_Angeles",
+        preferences__time_zone=select_daytime_zone(now),
         preferences__reminder_time=time(0, 0),
     )
     ReviewTaskFactory(user=user, due_date=now.date() - timedelta(days=1))
