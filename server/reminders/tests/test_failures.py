@@ -128,13 +128,13 @@ def test_other_push_failure_keeps_the_token(push_service):
     assert User.objects.get().push_token == "ios:abc"
 
 
-def test_unexpected_error_for_one_user_does_not_stop_the_others(push_service, mailer):
-    push_service.send = Mock(side_effect=[RuntimeError(), None, None])
-    mailer.send = Mock(side_effect=[RuntimeError(), None, None])
+@pytest.mark.parametrize("channel", ["push", "email"])
+def test_unexpected_error_for_one_user_does_not_stop_the_others(push_service, mailer, channel):
+    sender = {"push": push_service, "email": mailer}[channel]
+    sender.send = Mock(side_effect=[RuntimeError(), None, None])
     for _ in range(3):
         create_user_with_due_task()
 
     dispatch_at(REMINDER_AT)
 
-    assert get_statuses("push") == ["failed", "sent", "sent"]
-    assert get_statuses("email") == ["failed", "sent", "sent"]
+    assert get_statuses(channel) == ["failed", "sent", "sent"]

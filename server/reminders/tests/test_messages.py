@@ -69,10 +69,15 @@ def test_format_specifier_in_a_material_name_stays_text():
     assert format_material_names(reminder) == "%(names)s, 100%, B and more"
 
 
-def test_line_break_in_a_material_name_becomes_a_space():
+def test_line_break_in_a_material_name_becomes_a_space_in_the_push():
     reminder = build_reminder(["Drills\r\nBcc: other@example.com"])
 
     assert format_material_names(reminder) == "Drills Bcc: other@example.com"
+
+
+def test_line_break_in_a_material_name_becomes_a_space_in_the_email():
+    reminder = build_reminder(["Drills\r\nBcc: other@example.com"])
+
     assert "- Drills Bcc: other@example.com" in build_reminder_email(reminder).text_body
 
 
