@@ -27,7 +27,7 @@
     {% endfor %}
     {% if unlisted_material_count %}
       <tr class="divided">
-        <td class="secondary" colspan="3" style="padding-bottom: 0">{% blocktranslate count count=unlisted_material_count %}and {{ count }} more material{% plural %}and {{ count }} more materials{% endblocktranslate %}</td>
+        <td class="secondary" colspan="2" style="padding-bottom: 0">{% blocktranslate count count=unlisted_material_count %}and {{ count }} more material{% plural %}and {{ count }} more materials{% endblocktranslate %}</td>
       </tr>
     {% endif %}
   </table>
