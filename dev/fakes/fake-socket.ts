@@ -8,7 +8,7 @@ export interface FakeSocket extends Socket {
   isClosed(): boolean;
 }
 
-/** A socket that stays connecting until a test emits an event. It fits `openSocket` as it is. */
+/** A socket that stays connecting until a test emits an event. Its signature matches `OpenSocket`. */
 export function createFakeSocket(): FakeSocket {
   const listeners: Record<SocketEventType, SocketListener[]> = { open: [], message: [], close: [] };
   let isClosed = false;

@@ -25,7 +25,7 @@ import { createSeedContext, type SeedOptions } from "./seed-context";
 import { planStudyDays } from "./study-days";
 import { createStudyCommits, type DatedCommit } from "./study-history";
 
-/** Left for whoever tries a purchase. */
+/** Not purchased, so that tests and the benchmark can buy them. */
 const UNPURCHASED_AVATAR_IDS: readonly AvatarId[] = [
   "cat",
   "rabbit",

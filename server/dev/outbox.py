@@ -1,4 +1,4 @@
-"""`/dev/outbox` lists what the fakes have sent, oldest first."""
+"""`/dev/outbox` lists what the fakes have sent."""
 
 from dataclasses import asdict
 from typing import cast
