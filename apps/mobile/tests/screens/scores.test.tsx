@@ -119,6 +119,10 @@ describe("the card on Progress", () => {
     ["Track TOEIC, EIKEN and more", {}],
     ["TOEIC L&R 620", { scoreRecord }],
     ["TOEIC L&R 620 · exam in 10 days", { scoreRecord, profile }],
+    [
+      "TOEIC L&R · exam in 10 days",
+      { scoreRecord: [buildScore({ testType: "IELTS", score: 6 })], profile },
+    ],
   ])("reads %p", async (expectedSummary, records) => {
     await renderApp({ url: "/progress", tables: buildTables(records) });
 

@@ -23,12 +23,13 @@ export function ScoresLinkCard(): ReactElement {
     const result = latestSeries && formatResult(latestSeries.latest.record);
     if (!countdown || countdown.remainingDays < 0) return result ?? t("scores.link.empty");
 
-    const { target, remainingDays } = countdown;
+    const { target, testKey, remainingDays } = countdown;
     const examSummary =
       remainingDays === 0
         ? t("scores.link.examToday")
         : t("scores.link.examIn", { count: remainingDays });
-    return `${result ?? formatTestName(target)} · ${examSummary}`;
+    const subject = latestSeries?.key === testKey ? result : formatTestName(target);
+    return `${subject} · ${examSummary}`;
   }
 
   return (
