@@ -67,6 +67,14 @@ describe("when the server refuses every sync", () => {
   });
 });
 
+test("is not up to date while a record is not backed up", async () => {
+  const services = createRejectingServices("studySession");
+
+  await renderApp({ url: "/settings", services, tables: buildLog([{ minutes: 25 }]) });
+
+  expect(screen.getByText("Partly backed up")).toBeVisible();
+});
+
 test("a record that is not backed up opens in its form", async () => {
   const services = createRejectingServices("studySession");
   await renderApp({ url: "/settings", services, tables: buildLog([{ minutes: 25 }]) });

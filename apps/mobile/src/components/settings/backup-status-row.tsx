@@ -21,6 +21,7 @@ const REFRESH_INTERVAL_MS = 10_000;
 const STATUS_APPEARANCE = {
   failing: { icon: CloudAlert, tone: "danger" },
   pending: { icon: CloudUpload, tone: "coin" },
+  partial: { icon: CloudAlert, tone: "coin" },
   neverSynced: { icon: CloudUpload, tone: "foregroundMuted" },
   synced: { icon: CloudCheck, tone: "success" },
 } as const;
@@ -42,12 +43,14 @@ export function BackupStatusRow(): ReactElement {
   const now = useNow(REFRESH_INTERVAL_MS);
   const lastSyncedAt = useStoreState((state) => state.account.lastSyncedAt);
   const pendingCount = useStoreState(selectPendingChangeCount);
+  const hasRejectedRecords = useStoreState((state) => state.rejectedRecords.length > 0);
   // `OfflineBanner` already reports the `offline` error.
   const isFailing = useSyncStatus(({ error }) => error !== null && error.code !== "offline");
 
   function getStatus(): keyof typeof STATUS_APPEARANCE {
     if (isFailing) return "failing";
     if (pendingCount > 0) return "pending";
+    if (hasRejectedRecords) return "partial";
     return lastSyncedAt === null ? "neverSynced" : "synced";
   }
   const status = getStatus();
