@@ -20,13 +20,13 @@ describe("the toast", () => {
   test("shows the coins and the next review", async () => {
     await saveSecondSession("minutes=5");
 
-    expect(screen.getByText("+10 coins · Next review Jan 10")).toBeOnTheScreen();
+    expect(screen.getByText("+10 coins · Next review: Tomorrow")).toBeOnTheScreen();
   });
 
   test("skips the review dates that are past", async () => {
     await saveSecondSession("studyDate=2027-01-04");
 
-    expect(screen.getByText("+10 coins · Next review Jan 11")).toBeOnTheScreen();
+    expect(screen.getByText("+10 coins · Next review: Mon, Jan 11")).toBeOnTheScreen();
   });
 
   test("opens Edit on a tap", async () => {
@@ -75,7 +75,7 @@ describe("the celebration", () => {
   test("follows the save that reaches the daily goal", async () => {
     await saveSecondSession("minutes=25");
 
-    expect(screen.getByText("25 min of Word Book · daily goal reached")).toBeVisible();
+    expect(screen.getByText("25 min of Word Book\nDaily goal reached!")).toBeVisible();
   });
 
   test("is replaced by the toast when the goal was already celebrated today", async () => {

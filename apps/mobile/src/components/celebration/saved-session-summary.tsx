@@ -43,7 +43,7 @@ export function SavedSessionSummary({ result }: { result: SaveSessionResult }): 
         title={
           coinsEarned > 0 ? t("common.coinsEarned", { coins: coinsEarned }) : t("celebration.label")
         }
-        message={messageParts.filter(Boolean).join(" · ")}
+        message={messageParts.filter(Boolean).join("\n")}
       />
       {nextReviewDate && (
         <Card surface="muted" className="gap-3">

@@ -13,7 +13,7 @@ type ShowSaveFeedback = (result: SaveSessionResult, options: { isNew: boolean })
 /** Confirms a saved session: with the celebration sheet for a milestone, and a toast otherwise. */
 export function useSaveFeedback(): ShowSaveFeedback {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDayLabel } = useFormatters();
   const today = useToday();
   const celebrateSave = useCelebrateSave();
 
@@ -25,7 +25,7 @@ export function useSaveFeedback(): ShowSaveFeedback {
     const parts = [
       coinsEarned > 0 && t("common.coinsEarned", { coins: coinsEarned }),
       isCoinCapApplied && t("sessions.saved.coinCap"),
-      nextReviewDate && t("sessions.saved.nextReview", { date: formatDate(nextReviewDate) }),
+      nextReviewDate && t("sessions.saved.nextReview", { date: formatDayLabel(nextReviewDate) }),
     ];
     return parts.filter(Boolean).join(" · ");
   }
