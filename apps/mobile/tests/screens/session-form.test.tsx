@@ -172,6 +172,15 @@ describe("saving and closing", () => {
   });
 });
 
+test("a new material's name that already exists offers no type", async () => {
+  await renderNewForm();
+  await pressControl("radio", "New material");
+
+  await typeText("Material name", "word book");
+
+  expect(screen.queryByRole("radio", { name: "Video" })).toBeNull();
+});
+
 test("a new material's name that already exists names the material that gets the session", async () => {
   await renderNewForm();
   await pressControl("radio", "New material");

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "@fukuro/core/input";
 import { MATERIAL_TYPES } from "@fukuro/core/materials";
 import type { MaterialType } from "@fukuro/core/records";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import {
   type Control,
   type FieldPathByValue,
@@ -17,51 +17,51 @@ import { TextField } from "~/components/ui/text-field";
 
 import { MATERIAL_APPEARANCE } from "./material-appearance";
 
-interface MaterialFieldsProps<Values extends FieldValues, Output> {
+interface MaterialFieldProps<Values extends FieldValues, Output, Value> {
   control: Control<Values, unknown, Output>;
-  nameField: FieldPathByValue<Values, string>;
-  typeField: FieldPathByValue<Values, MaterialType>;
-  autoFocus: boolean;
-  /** Shown under the name. */
-  nameHint?: ReactNode;
+  name: FieldPathByValue<Values, Value>;
 }
 
-/** A material's name and type, in its own form or in the session form. */
-export function MaterialFields<Values extends FieldValues, Output>({
+export function MaterialNameField<Values extends FieldValues, Output>({
   control,
-  nameField,
-  typeField,
+  name,
   autoFocus,
-  nameHint,
-}: MaterialFieldsProps<Values, Output>): ReactElement {
+}: MaterialFieldProps<Values, Output, string> & { autoFocus: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: typeField });
 
   return (
-    <>
-      <TextField
-        control={control}
-        name={nameField}
-        label={t("materials.name.label")}
-        placeholder={t("materials.name.placeholder")}
-        maxCharacterCount={MAX_NAME_LENGTH}
-        autoFocus={autoFocus}
-        enterKeyHint="done"
-      />
-      {nameHint}
-      <Field label={t("materials.type")}>
-        <ChipGroup>
-          {MATERIAL_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={t(`materials.types.${type}`)}
-              {...MATERIAL_APPEARANCE[type]}
-              isSelected={type === field.value}
-              onPress={() => field.onChange(type)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
-    </>
+    <TextField
+      control={control}
+      name={name}
+      label={t("materials.name.label")}
+      placeholder={t("materials.name.placeholder")}
+      maxCharacterCount={MAX_NAME_LENGTH}
+      autoFocus={autoFocus}
+      enterKeyHint="done"
+    />
+  );
+}
+
+export function MaterialTypeField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: MaterialFieldProps<Values, Output, MaterialType>): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+
+  return (
+    <Field label={t("materials.type")}>
+      <ChipGroup>
+        {MATERIAL_TYPES.map((type) => (
+          <Chip
+            key={type}
+            label={t(`materials.types.${type}`)}
+            {...MATERIAL_APPEARANCE[type]}
+            isSelected={type === field.value}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
   );
 }

@@ -19,7 +19,7 @@ import { useSelector, useStoreState } from "~/hooks/use-client";
 
 import { ArchiveMaterialCard } from "./archive-material-card";
 import { DeleteMaterialButton } from "./delete-material-button";
-import { MaterialFields } from "./material-fields";
+import { MaterialNameField, MaterialTypeField } from "./material-fields";
 
 interface MaterialFormProps {
   /** The material to edit, as it was when the form opened. */
@@ -48,12 +48,8 @@ export function MaterialForm({ material }: MaterialFormProps): ReactElement {
         return isSaved;
       }}
     >
-      <MaterialFields
-        control={form.control}
-        nameField="name"
-        typeField="type"
-        autoFocus={!material}
-      />
+      <MaterialNameField control={form.control} name="name" autoFocus={!material} />
+      <MaterialTypeField control={form.control} name="type" />
       {material && (
         <View className="gap-3 pt-2">
           <ArchiveMaterialCard material={material} handleSubmit={form.handleSubmit} />

@@ -6,7 +6,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { MATERIAL_APPEARANCE } from "~/components/materials/material-appearance";
-import { MaterialFields } from "~/components/materials/material-fields";
 import { MaterialPickerSheet } from "~/components/materials/material-picker-sheet";
 import { Chip } from "~/components/ui/chip";
 import { ChipGroup } from "~/components/ui/chip-group";
@@ -14,7 +13,7 @@ import { Field } from "~/components/ui/field";
 import { useSelector } from "~/hooks/use-client";
 import { useValidationMessage } from "~/hooks/use-validation-message";
 
-import { ExistingMaterialHint } from "./existing-material-hint";
+import { NewMaterialFields } from "./new-material-fields";
 import type { SessionFormControl } from "./session-form-control";
 
 const MAX_CHIP_COUNT = 3;
@@ -69,15 +68,7 @@ export function SessionMaterialField({ control }: { control: SessionFormControl 
           />
         </ChipGroup>
       </Field>
-      {isNewMaterial && (
-        <MaterialFields
-          control={control}
-          nameField="newMaterialName"
-          typeField="newMaterialType"
-          autoFocus
-          nameHint={<ExistingMaterialHint control={control} />}
-        />
-      )}
+      {isNewMaterial && <NewMaterialFields control={control} />}
       {isPickerOpen && (
         <MaterialPickerSheet
           materialId={field.value}
