@@ -40,7 +40,7 @@ export function ActiveTimerCard(): ReactElement | null {
         <IconTile icon={Timer} tone={isRunning ? "accent" : "foregroundMuted"} />
         <View className="flex-1">
           <LiveElapsedTime timer={timer} />
-          <Text variant="secondary" color="foregroundMuted" numberOfLines={1}>
+          <Text variant="secondary" color="foregroundMuted" numberOfLines={2}>
             {material ? `${status} · ${material.name}` : status}
           </Text>
         </View>

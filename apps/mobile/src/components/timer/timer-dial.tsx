@@ -56,7 +56,7 @@ export function TimerDial({ timer }: { timer: TimerState | null }): ReactElement
       progress={goal.ratio}
       size={size}
       strokeWidth={STROKE_WIDTH}
-      color={isPaused ? "heatmap2" : "accent"}
+      color={isPaused ? "foregroundSubtle" : "accent"}
     >
       <ElapsedTime
         elapsedMs={elapsedMs}

@@ -8,8 +8,8 @@ import type { ColorToken } from "~/styles/tokens";
 const getTextClassName = cva("font-sans", {
   variants: {
     variant: {
-      display: "text-display tracking-[-1.5px]",
-      hero: "text-hero tracking-[-1px]",
+      display: "text-display",
+      hero: "text-hero tracking-[-0.5px]",
       title: "text-title tracking-[-0.5px]",
       figure: "text-figure tracking-[-0.5px]",
       heading: "text-heading tracking-[-0.3px]",
