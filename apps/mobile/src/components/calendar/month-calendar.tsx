@@ -21,12 +21,15 @@ interface MonthCalendarProps extends MonthPickerProps {
   subtitle?: string;
   /** Renders a cell that fills a seventh of the width. */
   renderDay: (date: LocalDate) => ReactNode;
+  /** Shown under the days, and not under the grid of months. */
+  footer?: ReactNode;
 }
 
 /** A month of days. A tap on its title switches to a grid of months, to jump far. */
 export function MonthCalendar({
   subtitle,
   renderDay,
+  footer,
   ...pickerProps
 }: MonthCalendarProps): ReactElement {
   const { month, minMonth, maxMonth, onMonthChange } = pickerProps;
@@ -80,6 +83,7 @@ export function MonthCalendar({
           ))}
         </View>
       ))}
+      {footer}
     </View>
   );
 }

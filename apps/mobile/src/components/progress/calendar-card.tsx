@@ -1,6 +1,6 @@
 import {
-  EARLIEST_DATE,
   addDays,
+  EARLIEST_DATE,
   getYearMonth,
   type LocalDate,
   type YearMonth,
@@ -36,7 +36,7 @@ export function CalendarCard(): ReactElement {
   const tomorrow = addDays(today, 1);
 
   return (
-    <Card hasPadding={false} className="gap-1 px-4 pb-4 pt-3">
+    <Card hasPadding={false} className="px-4 pb-4 pt-3">
       <MonthCalendar
         month={month}
         minMonth={getYearMonth(EARLIEST_DATE)}
@@ -53,8 +53,8 @@ export function CalendarCard(): ReactElement {
             onPress={() => setOpenDate(date)}
           />
         )}
+        footer={<HeatmapLegend />}
       />
-      <HeatmapLegend />
       {openDate && <DaySessionsSheet date={openDate} onDismiss={() => setOpenDate(null)} />}
     </Card>
   );
@@ -65,7 +65,7 @@ function HeatmapLegend(): ReactElement {
   const maxThreshold = Math.max(...HEATMAP_THRESHOLDS);
 
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-end gap-x-3">
+    <View aria-hidden className="mt-1 flex-row flex-wrap justify-end gap-x-3">
       {HEATMAP_THRESHOLDS.map((minutes) => (
         <LegendItem
           key={minutes}
