@@ -36,7 +36,13 @@ export function AvatarTile({ avatar, onPress }: AvatarTileProps): ReactElement {
       onPress={onPress}
     >
       <Avatar avatarId={id} size={68} />
-      <Text variant={textVariant} weight="semibold" numberOfLines={1} className="mt-2">
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="mt-2"
+      >
         {name}
       </Text>
       {isOwned ? (

@@ -14,6 +14,7 @@ import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { useFormatters } from "~/hooks/use-formatters";
+import { useIsCompact } from "~/hooks/use-is-compact";
 import type { Tone } from "~/styles/tokens";
 
 import { Avatar } from "./avatar";
@@ -46,6 +47,7 @@ export function CoinHistorySection({ day }: { day: CoinHistoryDay }): ReactEleme
 function CoinHistoryRow({ item }: { item: CoinHistoryItem }): ReactElement {
   const { t } = useTranslation();
   const { formatSignedNumber } = useFormatters();
+  const isCompact = useIsCompact();
   const { reason, entryCount, avatarId } = item;
   const amount = formatSignedNumber(item.amount);
   const title = avatarId
@@ -69,7 +71,7 @@ function CoinHistoryRow({ item }: { item: CoinHistoryItem }): ReactElement {
             <Text weight="semibold" color={item.amount > 0 ? "coin" : "foregroundMuted"} isTabular>
               {amount}
             </Text>
-            <CoinIcon size={16} />
+            {!isCompact && <CoinIcon size={16} />}
           </View>
         }
       />

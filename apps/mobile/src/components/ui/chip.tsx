@@ -80,7 +80,7 @@ export function Chip({
           color={isSelected ? "background" : unselectedColor}
           numberOfLines={1}
           maxFontSizeMultiplier={isCompact ? 1.4 : 2}
-          className="max-w-56 shrink"
+          className={detail ? "max-w-44 shrink" : "max-w-56 shrink"}
         >
           {label}
         </Text>
