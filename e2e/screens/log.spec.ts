@@ -5,6 +5,9 @@ for (const text of ["typical", "longest"] as const) {
     await device.launchApp({ sessions: 30, text, path: "/log" });
     await captureScreen(`log-${text}`);
 
+    // The list's height is an estimate until its last rows have been rendered.
+    await device.scrollToEnd();
+    await captureScreen(`log-scrolled-${text}`);
     await device.scrollToEnd();
     await captureScreen(`log-end-${text}`);
   });
