@@ -85,8 +85,9 @@ const buyAvatar: RandomEdit = (tables, random, context) => {
   return actions.buyAvatar(tables, { avatarId }, context);
 };
 
+// The goal is never the default of 30, because saving the default after a reinstall is no edit.
 const setDailyGoal: RandomEdit = (tables, random, context) =>
-  actions.setDailyGoal(tables, { dailyGoalMinutes: 5 + random.drawInteger(100) }, context);
+  actions.setDailyGoal(tables, { dailyGoalMinutes: 35 + random.drawInteger(100) }, context);
 
 const setReminderTime: RandomEdit = (tables, random, context) =>
   actions.updatePreferences(tables, { reminderTime: `19:${10 + random.drawInteger(50)}` }, context);

@@ -47,7 +47,7 @@ function checkNoRecordIsLost(savedChanges: RecordChange[], serverRecords: Record
     const candidates = versions.some(isFinishedReview)
       ? versions.filter(isFinishedReview)
       : versions;
-    const records = candidates.map(({ record }) => record);
+    const records = candidates.map((change) => getExpectedRecord(change, versions[0]!));
     const newestTimestamp = records
       .map(({ updatedAt }) => updatedAt)
       .sort(compareStrings)
@@ -59,6 +59,18 @@ function checkNoRecordIsLost(savedChanges: RecordChange[], serverRecords: Record
       `The stored record is not a saved version: key=${key}`,
     );
   }
+}
+
+/** A settings edit changes only its own field, also when a reinstalled device saved it on defaults. */
+function getExpectedRecord({ entity, record }: RecordChange, first: RecordChange): EntityRecord {
+  const { updatedAt } = record;
+  if (entity === "profile" && first.entity === entity) {
+    return { ...first.record, updatedAt, dailyGoalMinutes: record.dailyGoalMinutes };
+  }
+  if (entity === "preferences" && first.entity === entity) {
+    return { ...first.record, updatedAt, reminderTime: record.reminderTime };
+  }
+  return record;
 }
 
 /** A failed save that is stored anyway would be doubled when the learner repeats it. */
