@@ -25,6 +25,7 @@ test("a new address replaces the registered one after its code is accepted", asy
   await device.launchApp();
   await registerEmail(device, createEmailAddress());
   await device.getButton(/^Change email/).click();
+  // The server counts the cooldown on its own clock, which a test cannot advance.
   await device.page.waitForTimeout(RESEND_COOLDOWN_MS);
   const code = await requestCode(device, newAddress);
 

@@ -31,6 +31,7 @@ export function CelebrationProvider({ children }: PropsWithChildren): ReactEleme
   const isPromptOpen = useIsPromptOpen();
 
   function celebrateSave(result: SaveSessionResult): boolean {
+    // The save has just changed the store, so `titleIds` is one render behind.
     if (!selectShouldCelebrate(store.getState(), result, today)) return false;
 
     if (result.hasCrossedDailyGoal) updateDeviceState({ goalCelebratedOn: today });
