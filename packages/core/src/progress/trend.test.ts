@@ -99,6 +99,12 @@ describe("the trend's change", () => {
     expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBe(0);
   });
 
+  it("is 0 for a weekly habit on a day without a session", () => {
+    const tables = buildStudyLog({ "2026-12-22": 60, "2026-12-29": 60, "2027-01-05": 60 });
+
+    expect(selectStudyTrend(tables, "day", TODAY, MONDAY).changeRatio).toBe(0);
+  });
+
   it("is 0 for a steady habit, although neither period is complete", () => {
     const dates = listDates({ startDate: "2026-07-20", endDate: TODAY });
     const tables = buildStudyLog(Object.fromEntries(dates.map((date) => [date, 30])));

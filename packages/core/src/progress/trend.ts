@@ -147,16 +147,16 @@ function getChangeRatio(
     firstStudyDate > previousPeriod.startDate ? firstStudyDate : previousPeriod.startDate;
   const previousRange = { startDate, endDate: previousPeriod.endDate };
   if (countDays(previousRange) < MIN_COMPARED_DAY_COUNT) return null;
-  const previousRate = getMinutesPerDay(totals, previousRange);
-  if (previousRate === 0) return null;
 
-  // As in the streak, today counts only once it has a session.
-  const endDate = minutesByDate.has(period.endDate) ? period.endDate : addDays(period.endDate, -1);
-  return getMinutesPerDay(totals, { startDate: period.startDate, endDate }) / previousRate - 1;
-}
+  // Today counts only once it has a session. Until then, both periods omit their last day.
+  const omittedDayCount = minutesByDate.has(period.endDate) ? 0 : 1;
+  function getMinutesPerDay({ startDate, endDate }: DateRange): number {
+    const range = { startDate, endDate: addDays(endDate, -omittedDayCount) };
+    return sumMinutesInRange(totals, range) / countDays(range);
+  }
 
-function getMinutesPerDay(totals: StudyTotals, range: DateRange): number {
-  return sumMinutesInRange(totals, range) / countDays(range);
+  const previousRate = getMinutesPerDay(previousRange);
+  return previousRate === 0 ? null : getMinutesPerDay(period) / previousRate - 1;
 }
 
 function countDays({ startDate, endDate }: DateRange): number {
