@@ -35,8 +35,7 @@ export async function registerEmail(device: Device, address: string, t = transla
   await device.getText(t("settings.backup.noEmail")).click();
   const code = await requestCode(device, address, t);
   await device.getInput(t("account.code.label")).pressSequentially(code);
-  await device.getText(t("account.change.header")).waitFor();
-  await expect(device.getText(t("account.register.done"))).toBeHidden();
+  await device.getText(t("account.register.done")).click();
 }
 
 /** Starts on the Home of a new installation and ends on the restored Home. */
@@ -45,6 +44,6 @@ export async function restoreAccount(device: Device, address: string) {
   const code = await requestCode(device, address);
   await device.getInput("6-digit code").fill(code);
   await device.closeSheetWith("Replace and restore");
-  await device.page.waitForURL("/");
+  await device.getText("Your log is restored").click();
   await expect(device.getText("Your log is restored")).toBeHidden();
 }
