@@ -80,13 +80,28 @@ const joinReviews = memoize(
     materialsById: ReadonlyMap<string, Material>,
     startDate: LocalDate,
   ): Review[] =>
-    Object.values(tasks)
-      .flatMap((partition) => filterTasksFromDate(partition, startDate))
-      .flatMap((task) => {
-        const session = findLiveRecord({ studySession: sessions }, "studySession", task.sessionId);
-        const material = session && materialsById.get(session.materialId);
-        return material ? createReview(task, session, material) : [];
-      }),
+    Object.entries(tasks).flatMap(([partitionKey, partition]) =>
+      joinPartition(
+        filterTasksFromDate(partition, startDate),
+        sessions[partitionKey],
+        materialsById,
+      ),
+    ),
+);
+
+/** A task has the partition key of its session, so a save joins only one partition again. */
+const joinPartition = memoize(
+  (
+    tasks: readonly ReviewTask[],
+    sessions: Partition<StudySession> | undefined,
+    materialsById: ReadonlyMap<string, Material>,
+  ): Review[] =>
+    tasks.flatMap((task) => {
+      const session = sessions?.find(({ id }) => id === task.sessionId);
+      if (!session || !isLive(session)) return [];
+      const material = materialsById.get(session.materialId);
+      return material ? createReview(task, session, material) : [];
+    }),
 );
 
 const groupPendingReviews = memoize(

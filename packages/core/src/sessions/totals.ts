@@ -1,5 +1,5 @@
 import { isInRange, type DateRange, type LocalDate } from "../dates";
-import { listLiveRecords, memoize } from "../records";
+import { isLive, listRecords, memoize } from "../records";
 import type { StudySession, Table, Tables } from "../records";
 
 export interface StudyTotals {
@@ -28,17 +28,20 @@ export function sumMinutesInRange({ minutesByDate }: StudyTotals, range: DateRan
 }
 
 const sumSessions = memoize((table: Table<StudySession>): StudyTotals => {
-  const sessions = listLiveRecords(table);
   const minutesByDate = new Map<LocalDate, number>();
+  let sessionCount = 0;
   let totalMinutes = 0;
   let firstStudyDate: LocalDate | null = null;
-  for (const { studyDate, minutes } of sessions) {
+  for (const session of listRecords(table)) {
+    if (!isLive(session)) continue;
+    const { studyDate, minutes } = session;
+    sessionCount += 1;
     minutesByDate.set(studyDate, (minutesByDate.get(studyDate) ?? 0) + minutes);
     totalMinutes += minutes;
     if (firstStudyDate === null || studyDate < firstStudyDate) firstStudyDate = studyDate;
   }
   return {
-    sessionCount: sessions.length,
+    sessionCount,
     totalMinutes,
     minutesByDate,
     recordedDayCount: minutesByDate.size,
