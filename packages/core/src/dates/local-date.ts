@@ -39,7 +39,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const length = countDaysBetween(startDate, endDate) + 1;
+  const length = countDaysInRange({ startDate, endDate });
   return Array.from({ length }, (_, index) => addDays(startDate, index));
 }
 
@@ -50,4 +50,9 @@ export function isInRange(date: LocalDate, { startDate, endDate }: DateRange): b
 /** The `dayCount` days that end with `endDate`. */
 export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+/** Counts both ends of the range. */
+export function countDaysInRange({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
 }

@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  countDaysInRange,
   getMonthRange,
   getWeekRange,
   getYearMonth,
@@ -146,19 +147,15 @@ function getChangeRatio(
   const startDate =
     firstStudyDate > previousPeriod.startDate ? firstStudyDate : previousPeriod.startDate;
   const previousRange = { startDate, endDate: previousPeriod.endDate };
-  if (countDays(previousRange) < MIN_COMPARED_DAY_COUNT) return null;
+  if (countDaysInRange(previousRange) < MIN_COMPARED_DAY_COUNT) return null;
 
   // Today counts only once it has a session. Until then, both periods omit their last day.
   const omittedDayCount = minutesByDate.has(period.endDate) ? 0 : 1;
   function getMinutesPerDay({ startDate, endDate }: DateRange): number {
     const range = { startDate, endDate: addDays(endDate, -omittedDayCount) };
-    return sumMinutesInRange(totals, range) / countDays(range);
+    return sumMinutesInRange(totals, range) / countDaysInRange(range);
   }
 
   const previousRate = getMinutesPerDay(previousRange);
   return previousRate === 0 ? null : getMinutesPerDay(period) / previousRate - 1;
-}
-
-function countDays({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
 }

@@ -1,14 +1,9 @@
 import { setDailyGoal, setExamTarget, updatePreferences } from "../actions";
 import { createTestDevice, listServerChanges, startPausedSync } from "../client/tests/test-device";
 import { selectProfile } from "../settings";
+import { buildExamTarget } from "../tests";
 
-const EXAM_TARGET = {
-  testType: "TOEIC L&R",
-  scoreScale: null,
-  customName: null,
-  examDate: "2027-03-14",
-  targetScore: 730,
-} as const;
+const EXAM_TARGET = buildExamTarget();
 
 async function createReinstalledDevice() {
   const previous = createTestDevice();
